@@ -1,0 +1,31 @@
+import { AppError } from '@/common/AppError';
+import { PlatformError, type PlatformErrorCode } from '@/platform/PlatformError';
+
+// Native libraries forward the operating system's message without its error number. Foundation
+// words its messages in the app's language, which is English only.
+const MESSAGE_PATTERNS: [PlatformErrorCode, RegExp][] = [
+  ['STORAGE_FULL', /ENOSPC|No space left on device|isn.t enough space|is out of space/],
+  ['ACCESS_DENIED', /Permission [Dd]eni(ed|al)|don.t have permission|Missing '\w+' permission/],
+  ['ACCESS_DENIED', /isn.t readable|is not readable/],
+  ['FILE_NOT_FOUND', /[Nn]o such file|doesn.t exist|does not exist|NoSuchFile|FileNotFound/],
+];
+
+/** Runs `nativeCall` and maps its failure to a `PlatformError` that starts with `description`. */
+export async function callNative<Result>(
+  defaultCode: PlatformErrorCode,
+  description: string,
+  nativeCall: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await nativeCall();
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    const nativeMessage = String(error);
+    const code = MESSAGE_PATTERNS.find(([, pattern]) => pattern.test(nativeMessage))?.[0];
+    throw new PlatformError(code ?? defaultCode, `${description} failed: ${nativeMessage}`, error);
+  }
+}
+
+export function hasNativeErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}

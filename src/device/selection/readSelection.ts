@@ -1,0 +1,28 @@
+import { deleteAsync } from 'expo-file-system/legacy';
+
+import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import type { PickedFile } from '@/platform/Pickers';
+
+import { normalizeUri } from '../files/nativeUris';
+
+/** Reads every asset. When one fails, deletes all the copies, which no caller will receive. */
+export async function readSelection<Asset extends { uri?: string }>(
+  assets: Asset[],
+  readAsset: (asset: Asset) => Promise<PickedFile>,
+): Promise<PickedFile[]> {
+  const pickedFiles: PickedFile[] = [];
+  try {
+    for (const asset of assets) {
+      if (isTimeSliceExpired()) await yieldToEventLoop();
+      pickedFiles.push(await readAsset(asset));
+    }
+    return pickedFiles;
+  } catch (error) {
+    await Promise.allSettled([...assets, ...pickedFiles].map(({ uri }) => deleteAppCopy(uri)));
+    throw error;
+  }
+}
+
+async function deleteAppCopy(uri: string | undefined): Promise<void> {
+  if (uri?.startsWith('file://')) await deleteAsync(normalizeUri(uri), { idempotent: true });
+}
