@@ -23,6 +23,8 @@ export interface BuildWarning {
 export interface ManifestFile {
   /** A safe, unique, NFC path with `/` separators. */
   path: string;
+  /** The path under the source's own names, where that differs from `path`. */
+  originalPath?: string;
   source: SourceFile;
 }
 

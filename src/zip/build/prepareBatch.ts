@@ -1,0 +1,58 @@
+import { assertWithinSizeLimits } from '../limits';
+import type { ManifestFile } from '../manifest/BuildManifest';
+import { createSmallerPhoto, shouldResize } from '../photos/createSmallerPhoto';
+import {
+  assertUnchanged,
+  type LocalFile,
+  releaseLocalFile,
+  resolveLocalFile,
+} from '../sources/LocalFile';
+import type { BatchProgress } from './BatchProgress';
+import type { BuildContext } from './BuildContext';
+
+const COPY_PROGRESS_SHARE = 0.3;
+
+export interface PreparedFile {
+  file: ManifestFile;
+  /** The bytes to archive: the source, a copy of it, or a resized photo. */
+  content: LocalFile;
+  entryPath: string;
+  modifiedAtMs: number;
+  /** The size of the source now, before any resizing. */
+  sourceBytes: number;
+}
+
+/** Makes each file of a batch readable by the native library, and resizes photos. */
+export function prepareBatch(
+  context: BuildContext,
+  progress: BatchProgress,
+): Promise<PreparedFile[]> {
+  const items = progress.batch.files.map((file) => ({ file }));
+  return context.log.mapSources(items, ({ file }) => prepareFile(context, file, progress));
+}
+
+async function prepareFile(
+  { workspace, options, jpegPaths, startedAtMs }: BuildContext,
+  file: ManifestFile,
+  progress: BatchProgress,
+): Promise<PreparedFile> {
+  const { source } = file;
+  const content = await resolveLocalFile(workspace, source, (outputUri) => {
+    const share = COPY_PROGRESS_SHARE / progress.batch.files.length;
+    progress.startStage('preparing', { share, expectedBytes: source.sizeBytes, outputUri });
+  });
+  const sourceBytes = content.sizeBytes;
+  const isEditedSinceScan = sourceBytes !== source.sizeBytes;
+  if (isEditedSinceScan) assertWithinSizeLimits([{ name: source.name, sizeBytes: sourceBytes }]);
+  // The scanned time comes first: a picker's copy of a file has only the time of copying.
+  const modifiedAtMs = (isEditedSinceScan ? content : source).modifiedAtMs ?? startedAtMs;
+  const original = { file, content, entryPath: file.path, modifiedAtMs, sourceBytes };
+  if (!shouldResize(source.name, options.photoSize)) return original;
+
+  progress.startStage('preparing');
+  const smallerPhoto = await createSmallerPhoto(workspace, content, options.photoSize);
+  if (smallerPhoto === null) return original;
+  await assertUnchanged(workspace.fileSystem, content);
+  await releaseLocalFile(workspace.fileSystem, content);
+  return { ...original, content: smallerPhoto, entryPath: await jpegPaths.allocatePath(file.path) };
+}

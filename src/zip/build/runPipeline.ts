@@ -1,0 +1,55 @@
+import pLimit from 'p-limit';
+
+import { throwIfCancelled } from '@/common/cancellation';
+
+import type { ArchiveWriter } from '../archive/ArchiveWriter';
+import { appendBatch } from './appendBatch';
+import type { BuildContext } from './BuildContext';
+import { compressBatch } from './compressBatch';
+import type { Batch } from './createBatches';
+import { prepareBatch } from './prepareBatch';
+import type { ProgressReporter } from './ProgressReporter';
+
+/** One batch for each stage. It also bounds the temporary files on the disk. */
+export const MAX_ACTIVE_BATCHES = 3;
+
+/**
+ * Passes each batch through three stages, in order. While JavaScript appends one batch, native
+ * code compresses the next and prepares a third. The first failure stops every stage.
+ */
+export async function runPipeline(
+  context: BuildContext,
+  batches: Batch[],
+  writer: ArchiveWriter,
+  reporter: ProgressReporter,
+): Promise<void> {
+  const enqueuePreparation = pLimit(1);
+  const enqueueCompression = pLimit(1);
+  const enqueueAppend = pLimit(1);
+
+  async function processBatch(batch: Batch): Promise<void> {
+    const progress = reporter.startBatch(batch);
+    const files = await enqueuePreparation(() => prepareBatch(context, progress));
+    const compressed = await enqueueCompression(() => compressBatch(context, files, progress));
+    if (compressed !== null) {
+      await enqueueAppend(() => appendBatch({ ...context, writer, progress }, compressed));
+    }
+    reporter.finishBatch(progress);
+  }
+
+  // The workers share one iterator, so each batch goes to exactly one of them.
+  const remainingBatches = batches.values();
+  const workers = Array.from({ length: MAX_ACTIVE_BATCHES }, async () => {
+    for (const batch of remainingBatches) {
+      throwIfCancelled(context.workspace.signal);
+      await processBatch(batch);
+    }
+  });
+  try {
+    await Promise.all(workers);
+  } catch (error) {
+    context.workspace.cancelWork();
+    await Promise.allSettled(workers);
+    throw error;
+  }
+}
