@@ -1,0 +1,9 @@
+import { webcrypto } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export function digest(algorithm, bytes) {
+  return webcrypto.subtle.digest(algorithm, bytes);
+}
