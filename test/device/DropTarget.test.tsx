@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
@@ -5,9 +7,6 @@ import { DropTarget } from '@/device/DropTarget';
 
 import { CACHE_URI, DOWNLOADS_TREE_URI, nativeStorage } from './support/nativeStorage';
 
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 jest.mock('expo-drag-drop-content-view', () => ({ DragDropContentView: 'DragDropContentView' }));
 
 const onHoverChange = jest.fn();

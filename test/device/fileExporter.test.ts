@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -13,9 +15,6 @@ import {
   SHARED_TREE_URI,
 } from './support/nativeStorage';
 
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ARCHIVE_NAME = 'Trip [1].zip';

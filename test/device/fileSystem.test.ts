@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { joinUri } from '@/common/uri';
 import { fileSystem } from '@/device/fileSystem';
 
@@ -8,10 +10,6 @@ import {
   DOWNLOADS_TREE_URI,
   nativeStorage,
 } from './support/nativeStorage';
-
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 
 const SOURCE_URI = `${DOCUMENT_URI}/source.txt`;
 const OUTPUT_URI = `${CACHE_URI}/output.txt`;

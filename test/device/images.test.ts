@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 
@@ -5,9 +7,6 @@ import { images } from '@/device/images';
 
 import { CACHE_URI, nativeStorage } from './support/nativeStorage';
 
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { joinUri } from '@/common/uri';
 import { fileSystem } from '@/device/fileSystem';
 
@@ -7,10 +9,6 @@ import {
   nativeStorage,
   SHARED_TREE_URI,
 } from './support/nativeStorage';
-
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 
 const RESERVED_CHARACTER_NAME = '10:30 [1] #2 %20 a|b+c.txt';
 

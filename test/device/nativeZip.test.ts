@@ -1,11 +1,11 @@
+import './support/mockFileSystem';
+
 import { NativeModules } from 'react-native';
 
 import { joinUri } from '@/common/uri';
 import { nativeZip } from '@/device/nativeZip';
 
 import { createCodedError, nativeStorage } from './support/nativeStorage';
-
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
 
 const nativeModule = {
   zipFiles: jest.fn(),

@@ -1,3 +1,5 @@
+import './support/mockFileSystem';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -12,9 +14,6 @@ import {
   SHARED_TREE_URI,
 } from './support/nativeStorage';
 
-jest.mock('expo-crypto', () => require('./support/expoCrypto'));
-jest.mock('expo-file-system', () => require('./support/expoFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('./support/expoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
