@@ -14,5 +14,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android'],
-  extra: { router: { ...extra.router, root: '../../src/app' } },
+  extra: { router: extra.router },
 };
