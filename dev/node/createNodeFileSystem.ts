@@ -21,7 +21,10 @@ const ERROR_CODES: Partial<Record<string, PlatformErrorCode>> = {
   ENOSPC: 'STORAGE_FULL',
 };
 
-/** Real files beneath `rootDirectoryPath`. As on a phone, every call but a copy blocks the thread. */
+/**
+ * Real files beneath `rootDirectoryPath`. As on a phone, every call blocks the JavaScript thread
+ * except `copyFile` and `deleteDirectory`.
+ */
 export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
   const createStorageDirectory = (name: string) => {
     const directoryPath = path.join(rootDirectoryPath, name);
@@ -60,7 +63,7 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
       }),
     deleteFile: (uri) => mapErrors(() => fs.rmSync(fileURLToPath(uri), { force: true })),
     deleteDirectory: (uri) =>
-      mapErrors(() => fs.rmSync(fileURLToPath(uri), { force: true, recursive: true })),
+      mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true, recursive: true })),
     getFreeSpaceBytes: () =>
       mapErrors(() => {
         const { bavail, bsize } = fs.statfsSync(rootDirectoryPath);

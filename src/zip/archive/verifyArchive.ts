@@ -23,7 +23,7 @@ export async function verifyArchive(fileSystem: FileSystem, layout: ArchiveLayou
     await assertLayoutMatches(fileSystem, layout);
   } catch (cause) {
     if (!hasErrorCode(cause, 'ARCHIVE_CORRUPT')) throw cause;
-    await throwIfStorageFull(fileSystem, cause);
+    await throwIfStorageFull(fileSystem, { cause });
     throw new ZipError('VERIFICATION_FAILED', `${layout.uri} differs from its layout`, { cause });
   }
 }

@@ -13,6 +13,8 @@ import type { PreparedFile } from './prepareBatch';
 
 /** Deflating takes some 20 times as long as storing, which a smaller saving does not justify. */
 const MAX_WORTHWHILE_RATIO = 0.98;
+/** Ordinary photos and videos shrink by a few percent at most, and stay stored. */
+const MAX_WORTHWHILE_RATIO_IF_COMPRESSED = 0.95;
 
 const SLICE_BYTES = 4096;
 const FILE_BYTES_PER_SLICE = 2_000_000;
@@ -42,8 +44,9 @@ export async function chooseCompression(
   if (policy === 'deflate') return { deflateLevel, expectedRatio };
   if (expectedRatio > MAX_WORTHWHILE_RATIO) return NO_COMPRESSION;
 
-  // The storage check assumed that this file would be stored, which needs no second copy.
   if (hasCompressedExtension(firstFile.file.source.name)) {
+    if (expectedRatio > MAX_WORTHWHILE_RATIO_IF_COMPRESSED) return NO_COMPRESSION;
+    // The storage check assumed that this file would be stored, which needs no second copy.
     const freeBytes = await workspace.fileSystem.getFreeSpaceBytes();
     if (freeBytes < totalBytes + sourceBytes * expectedRatio) return NO_COMPRESSION;
   }

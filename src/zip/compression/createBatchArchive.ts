@@ -36,7 +36,7 @@ export async function createBatchArchive(
     return { uri, entries };
   } catch (cause) {
     throwIfCancelled(signal);
-    await throwIfStorageFull(fileSystem, cause);
+    await throwIfStorageFull(fileSystem, { cause });
     await fileSystem.deleteFile(uri);
     if (!hasErrorCode(cause, 'ARCHIVE_CORRUPT')) throw cause;
     throw new ZipError('COMPRESSOR_OUTPUT_INVALID', `batch archive ${uri} is malformed`, { cause });

@@ -26,6 +26,7 @@ export async function packItems<Item>(
     return { item, sizeBytes };
   });
   const consecutiveBins = await packInOrder(sizedItems, capacityBytes);
+  // Items that overflow one bin need two in any order.
   if (consecutiveBins.length <= 2) return consecutiveBins;
   const denseBins = await packLargestFirst(sizedItems, capacityBytes);
   return denseBins.length < consecutiveBins.length ? denseBins : consecutiveBins;

@@ -58,7 +58,7 @@ async function resizeIntoWorkspace(
   } catch (error) {
     if (resizedUri !== null) await fileSystem.deleteFile(resizedUri);
     if (!hasErrorCode(error, 'IMAGE_UNREADABLE')) throw error;
-    await throwIfStorageFull(fileSystem, error);
+    await throwIfStorageFull(fileSystem, { cause: error });
     return null;
   }
 }

@@ -50,7 +50,7 @@ async function copyContentSource(
   for (let attempt = 0; attempt < MAX_COPY_ATTEMPTS; attempt += 1) {
     const uri = await workspace.createTemporaryUri('copy');
     onCopyStart?.(uri);
-    await copySource(workspace, source.uri, uri);
+    await copySource(workspace, source, uri);
     const infoAfterCopy = await getSourceInfo(fileSystem, source.uri);
     if (isSameVersion(infoBeforeCopy, infoAfterCopy)) {
       const copyInfo = await getExistingFileInfo(fileSystem, uri);
@@ -66,11 +66,20 @@ async function copyContentSource(
   throw new SourceError('changed');
 }
 
-async function copySource(workspace: Workspace, sourceUri: string, copyUri: string): Promise<void> {
+async function copySource(
+  workspace: Workspace,
+  source: SourceFile,
+  copyUri: string,
+): Promise<void> {
   try {
-    await workspace.waitForNativeCall(workspace.fileSystem.copyFile(sourceUri, copyUri));
+    await workspace.waitForNativeCall(workspace.fileSystem.copyFile(source.uri, copyUri));
   } catch (error) {
-    if (hasErrorCode(error, 'IO_FAILED')) await throwIfStorageFull(workspace.fileSystem, error);
+    if (hasErrorCode(error, 'IO_FAILED')) {
+      await throwIfStorageFull(workspace.fileSystem, {
+        cause: error,
+        requiredBytes: source.sizeBytes,
+      });
+    }
     throwAsSourceError(error);
   }
 }
