@@ -1,15 +1,14 @@
 import { sumBy } from 'remeda';
 
-import type { FileSystem } from '@/platform/FileSystem';
-
 import type { ArchiveWriter } from '../archive/ArchiveWriter';
 import { METHOD_STORED } from '../format/constants';
 import { getEntrySizeBytes } from '../format/encodeEntryHeaders';
 import type { PayloadInfo } from '../format/EntryHeader';
 import { createBufferedReader, type RangeReader, withReader } from '../io/readers';
 import { getPartCapacityBytes } from '../parts/sizeLimit';
-import { assertUnchanged, type LocalFile, releaseLocalFile } from '../sources/LocalFile';
-import { SourceError, throwAsSourceError } from '../sources/SourceError';
+import { releaseLocalFile } from '../sources/LocalFile';
+import { SourceError } from '../sources/SourceError';
+import { withVerifyingReader } from '../sources/withVerifyingReader';
 import type { BatchProgress } from './BatchProgress';
 import type { BuildContext } from './BuildContext';
 import { type CompressedBatch, type CompressedFile, verifyBatch } from './compressBatch';
@@ -73,33 +72,16 @@ async function appendFromSource(context: AppendContext, file: CompressedFile): P
     method: METHOD_STORED,
     compressedBytes: content.sizeBytes,
   };
-  const sourceReader = await fileSystem.openReader(content.uri).catch(throwAsSourceError);
   try {
-    const reader = createVerifyingReader(fileSystem, content, sourceReader);
-    await appendFile(context, file, { payload, reader, offset: 0 });
+    // The CRC comes from the batch archive, so it is right only while the source stays unchanged.
+    await withVerifyingReader(fileSystem, content, (reader) =>
+      appendFile(context, file, { payload, reader, offset: 0 }),
+    );
   } catch (error) {
     if (error instanceof SourceError) await context.writer.discardIncompleteEntry();
     throw error;
-  } finally {
-    await sourceReader.close();
   }
   await releaseLocalFile(fileSystem, content);
-}
-
-/** The CRC comes from the batch archive, so it is right only while the source stays unchanged. */
-function createVerifyingReader(
-  fileSystem: FileSystem,
-  file: LocalFile,
-  reader: RangeReader,
-): RangeReader {
-  return {
-    async readBytes(offset, length) {
-      const bytes = await reader.readBytes(offset, length).catch(throwAsSourceError);
-      await assertUnchanged(fileSystem, file);
-      if (bytes.length < length) throw new SourceError('unreadable');
-      return bytes;
-    },
-  };
 }
 
 async function appendFile(

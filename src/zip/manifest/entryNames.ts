@@ -18,7 +18,7 @@ const ICLOUD_PLACEHOLDER = /^\.(.+)\.icloud$/;
 /** What Windows forbids, control characters, and unpaired surrogates, which UTF-8 cannot hold. */
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 /** Windows drops these, which could merge two names or turn one into `..`. */
-const TRAILING_DOT_OR_SPACE = /[. ]$/;
+const TRAILING_DOTS_AND_SPACES = /[. ]+$/;
 /** Windows reserves these with any extension too. */
 const DEVICE_NAME = /^(con|conin\$|conout\$|prn|aux|nul|(com|lpt)[0-9¹²³]) *(\.|$)/i;
 
@@ -37,7 +37,9 @@ export function getPlaceholderTargetName(name: string): string | null {
 export function sanitizeEntryName(name: string): string {
   const validName = fitName(name.normalize('NFC').replace(FORBIDDEN_CHARACTERS, '_'));
   const unreservedName = DEVICE_NAME.test(validName) ? fitName(`_${validName}`) : validName;
-  return unreservedName.replace(TRAILING_DOT_OR_SPACE, '_') || '_';
+  return (
+    unreservedName.replace(TRAILING_DOTS_AND_SPACES, (ending) => '_'.repeat(ending.length)) || '_'
+  );
 }
 
 /** Names with equal keys are one file on a case-insensitive file system. */
