@@ -28,3 +28,17 @@ export function formatInteger(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Formats a size that someone chose, without trailing zeros: "18 MB", "7.25 MB". */
+export function formatRoundBytes(sizeBytes: number): string {
+  const { unit } = formatByteParts(sizeBytes);
+  const unitBytes = 1000 ** (BYTE_UNITS.indexOf(unit) + 1);
+  return `${Number((sizeBytes / unitBytes).toFixed(3))} ${unit}`;
+}
+
+/** Formats progress, naming a shared unit once: "112.9 of 176.4 MB", "412.0 MB of 1.1 GB". */
+export function formatByteProgress(doneBytes: number, totalBytes: number): string {
+  const done = formatByteParts(doneBytes);
+  const hasSameUnit = doneBytes === 0 || done.unit === formatByteParts(totalBytes).unit;
+  return `${hasSameUnit ? done.value : formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`;
+}

@@ -1,0 +1,19 @@
+import { AppError } from '@/common/AppError';
+
+const USER_MESSAGES = {
+  ARCHIVE_NOT_FOUND: 'This archive has been deleted.',
+  ARCHIVE_NOT_READY: "This archive hasn't finished building.",
+  ARCHIVE_BUSY: 'This archive is being edited or exported. Try again in a moment.',
+  ARCHIVE_FILE_MISSING:
+    "This archive's file is missing or damaged. Nothing was charged. Build it again.",
+  ARCHIVE_FILE_NOT_DELETED:
+    "The archive is deleted, but its storage couldn't be freed. That happens when you next open the app.",
+  NOT_ENOUGH_STORAGE: 'Not enough storage for this archive',
+  NOTHING_TO_BUILD: 'No readable files',
+};
+
+export class ArchiveError extends AppError<keyof typeof USER_MESSAGES> {
+  constructor(code: keyof typeof USER_MESSAGES, message: string, cause?: unknown) {
+    super({ code, message, userMessage: USER_MESSAGES[code], cause });
+  }
+}

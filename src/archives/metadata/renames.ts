@@ -1,0 +1,34 @@
+import { getNameKey, sanitizeEntryName } from '@/zip/manifest/entryNames';
+
+import type { EntryNode } from '../entryTree';
+
+/** The new name of each renamed file or directory, by its path in the stored archive. */
+export type Renames = ReadonlyMap<string, string>;
+
+export function normalizeTypedName(typedName: string): string {
+  return typedName.normalize('NFC').trim();
+}
+
+/** Returns the user's message when `node` cannot take `newName` beside `renames`, or null. */
+export function validateRename(node: EntryNode, newName: string, renames: Renames): string | null {
+  if (newName === '') return 'Enter a name.';
+  if (/[/\\:*?"<>|]/.test(newName)) return 'A name can\'t contain / \\ : * ? " < > or |.';
+  if (newName.endsWith('.')) return "A name can't end with a full stop.";
+  const safeName = sanitizeEntryName(newName);
+  if (safeName !== newName) return `Windows can't open this name. Try “${safeName}”.`;
+
+  const nameKey = getNameKey(newName);
+  const hasConflict = node.parent?.children.some(
+    (sibling) =>
+      sibling !== node && getNameKey(renames.get(sibling.path) ?? sibling.name) === nameKey,
+  );
+  return hasConflict ? `This folder already has an item named “${newName}”.` : null;
+}
+
+/** Applies the renames of `path` and of each directory above it. */
+export function applyRenames(path: string, renames: Renames): string {
+  const separatorIndex = path.lastIndexOf('/');
+  const name = renames.get(path) ?? path.slice(separatorIndex + 1);
+  if (separatorIndex === -1) return name;
+  return `${applyRenames(path.slice(0, separatorIndex), renames)}/${name}`;
+}

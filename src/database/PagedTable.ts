@@ -1,0 +1,57 @@
+import { Q, type Collection } from '@nozbe/watermelondb';
+import { chunk } from 'remeda';
+
+import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import type { Cryptography } from '@/platform/Cryptography';
+
+import { createDeleteChange, createInsertChange, type Change } from './Change';
+import { DatabaseError } from './DatabaseError';
+import type { PageModel } from './models/PageModel';
+
+const ITEMS_PER_PAGE = 500;
+
+/**
+ * A list for each archive, stored as JSON pages. An archive has up to 65,534 entries, which must
+ * commit in one batch, and WatermelonDB encodes a batch without yielding: one record for each
+ * entry would stall the screen.
+ */
+export class PagedTable<Item> {
+  constructor(
+    private readonly collection: Collection<PageModel>,
+    private readonly cryptography: Cryptography,
+  ) {}
+
+  async readItems(archiveId: string): Promise<Item[]> {
+    const items: Item[] = [];
+    for (const page of await this.fetchPages([archiveId])) {
+      if (isTimeSliceExpired()) await yieldToEventLoop();
+      items.push(...(JSON.parse(page.itemsJson) as Item[]));
+    }
+    return items;
+  }
+
+  async prepareInsert(archiveId: string, items: readonly Item[]): Promise<Change[]> {
+    const changes: Change[] = [];
+    for (const [pageIndex, pageItems] of chunk(items, ITEMS_PER_PAGE).entries()) {
+      if (isTimeSliceExpired()) await yieldToEventLoop();
+      const id = this.cryptography.createUuid();
+      const itemsJson = JSON.stringify(pageItems);
+      changes.push(createInsertChange(this.collection, { id, archiveId, pageIndex, itemsJson }));
+    }
+    return changes;
+  }
+
+  async prepareDelete(archiveIds: string[]): Promise<Change[]> {
+    return (await this.fetchPages(archiveIds)).map(createDeleteChange);
+  }
+
+  private async fetchPages(archiveIds: string[]): Promise<PageModel[]> {
+    try {
+      return await this.collection
+        .query(Q.where('archive_id', Q.oneOf(archiveIds)), Q.sortBy('page_index'))
+        .fetch();
+    } catch (error) {
+      throw new DatabaseError('DATABASE_READ_FAILED', error);
+    }
+  }
+}
