@@ -1,0 +1,37 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { CARD_GAP, SCREEN_MARGIN } from './theme/metrics';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  tightRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: 8 },
+  /** Items at both ends, on two lines when large text leaves no room. */
+  splitRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    columnGap: 12,
+  },
+  stack: { gap: CARD_GAP },
+  listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+});
+
+export function useSizeClass() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    /** Tabs become a sidebar, and lists get a second pane. */
+    isWide: width >= 768,
+    /** The sidebar has room for labels beside its icons. */
+    isExtraWide: width >= 1000,
+    /** A small phone, or large text on any phone. */
+    isNarrow: width / fontScale < 350,
+    isShort: height < 700,
+    /** Controls that sit side by side no longer fit, and stack. */
+    isLargeText: fontScale >= 1.4,
+  };
+}

@@ -1,0 +1,128 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { layout, useSizeClass } from '../layout';
+import { FORM_WIDTH, RADII } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+
+const DISMISS_DISTANCE = 96;
+const DISMISS_VELOCITY = 800;
+const HANDLE_AREA_HEIGHT = 28;
+
+interface SheetFrameProps {
+  isClosing: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The backdrop and panel of a sheet. A drag, a tap outside or Android's back button dismisses it. */
+export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) {
+  const { colors, outline, motionDurationMs } = useTheme();
+  const { isWide } = useSizeClass();
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
+  const visibility = useSharedValue(motionDurationMs === 0 ? 1 : 0);
+  const dragOffset = useSharedValue(0);
+
+  useEffect(() => {
+    const easing = isClosing ? Easing.in(Easing.quad) : Easing.out(Easing.cubic);
+    visibility.set(withTiming(isClosing ? 0 : 1, { duration: motionDurationMs, easing }));
+  }, [isClosing, motionDurationMs, visibility]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(10)
+    // Content that scrolls keeps its own vertical drags, which leaves the handle.
+    .hitSlop(isScrollable ? { top: 0, height: HANDLE_AREA_HEIGHT } : 0)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
+      else dragOffset.set(withTiming(0, { duration: motionDurationMs }));
+    });
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() + (1 - visibility.get()) * windowHeight }],
+  }));
+
+  return (
+    <View role="dialog" aria-modal onAccessibilityEscape={onDismiss} style={styles.overlay}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+        <Pressable role="button" aria-label="Close sheet" onPress={onDismiss} style={layout.fill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
+        style={[
+          styles.placement,
+          { paddingTop: insets.top + 16, justifyContent: isWide ? 'center' : 'flex-end' },
+        ]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <Animated.View
+            style={[
+              styles.panel,
+              outline,
+              { backgroundColor: colors.surface, pointerEvents: isClosing ? 'none' : 'auto' },
+              !isWide && [styles.dockedPanel, { paddingBottom: insets.bottom }],
+              panelStyle,
+            ]}
+          >
+            <View style={[layout.center, { height: HANDLE_AREA_HEIGHT }]}>
+              <View style={[styles.handle, { backgroundColor: colors.textSecondary }]} />
+            </View>
+            <ScrollView
+              scrollEnabled={isScrollable}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </GestureDetector>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  backdrop: { backgroundColor: '#00000094' },
+  placement: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, width: '100%', maxWidth: FORM_WIDTH, borderRadius: RADII.sheet },
+  dockedPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  handle: { width: 36, height: 5, borderRadius: 3, opacity: 0.35 },
+  content: { gap: 16, paddingHorizontal: 20, paddingBottom: 16 },
+});
