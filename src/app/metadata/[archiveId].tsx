@@ -1,0 +1,1 @@
+export { MetadataScreen as default } from '@/screens/metadata/MetadataScreen';

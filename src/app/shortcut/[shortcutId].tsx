@@ -1,0 +1,1 @@
+export { ShortcutLinkScreen as default } from '@/screens/shortcuts/ShortcutLinkScreen';

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import type { EntryNode } from '@/archives/entryTree';
+import { normalizeTypedName, validateRename, type Renames } from '@/archives/metadata/renames';
+import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
+import { TextField } from '@/ui/TextField';
+
+interface RenameSheetProps {
+  node: EntryNode;
+  renames: Renames;
+  onSubmit: (newName: string) => void;
+}
+
+export function RenameSheet({ node, renames, onSubmit }: RenameSheetProps) {
+  const [typedName, setTypedName] = useState(renames.get(node.path) ?? node.name);
+  const newName = normalizeTypedName(typedName);
+  const errorMessage = validateRename(node, newName, renames);
+
+  function submitName() {
+    if (errorMessage === null) onSubmit(newName);
+  }
+
+  return (
+    <>
+      <SheetTitle title={node.isDirectory ? 'Rename folder' : 'Rename file'} />
+      <TextField
+        label="New name"
+        autoFocus
+        autoCapitalize="none"
+        returnKeyType="done"
+        value={typedName}
+        errorMessage={errorMessage}
+        onChangeText={setTypedName}
+        onSubmitEditing={submitName}
+      />
+      <SheetActions
+        primary={{ label: 'Rename', isDisabled: errorMessage !== null, onPress: submitName }}
+      />
+    </>
+  );
+}

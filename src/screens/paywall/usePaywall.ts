@@ -1,0 +1,44 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { useSnapshot } from 'valtio';
+
+import { useServices } from '@/services/ServicesContext';
+
+import type { PaywallReason } from './paywallReasons';
+
+export function useEntitlement() {
+  return useSnapshot(useServices().entitlementService.state);
+}
+
+export function showPaywall(reason: PaywallReason): void {
+  router.navigate({ pathname: '/paywall', params: { reason } });
+}
+
+export function usePaywall() {
+  const { entitlementService } = useServices();
+  const { planStatus } = useEntitlement();
+  const resumeActionRef = useRef<(() => void) | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      resumeActionRef.current?.();
+      resumeActionRef.current = null;
+    }, []),
+  );
+
+  /** Resolves when the user is back on the calling screen, with or without a purchase. */
+  function awaitPaywall(reason: PaywallReason): Promise<void> {
+    return new Promise((resolve) => {
+      resumeActionRef.current = resolve;
+      showPaywall(reason);
+    });
+  }
+
+  /** Opens the Paywall unless a plan is active. Resolves to whether the action may continue. */
+  async function requirePlan(reason: PaywallReason): Promise<boolean> {
+    if (!entitlementService.hasActivePlan()) await awaitPaywall(reason);
+    return entitlementService.hasActivePlan();
+  }
+
+  return { isLocked: planStatus !== 'active', awaitPaywall, requirePlan };
+}

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { IconButton } from '@/ui/IconButton';
+import { TrashIcon } from '@/ui/icons';
+import { navigateBack } from '@/ui/navigation';
+import { StackHeader } from '@/ui/screen/headers';
+import { Screen } from '@/ui/screen/Screen';
+
+import { ArchiveNotFoundScreen } from '../archive/ArchiveNotFoundScreen';
+import { useArchiveActions } from '../archive/useArchiveActions';
+import { useArchive } from '../archive/useArchives';
+import { ArchiveDetail } from './ArchiveDetail';
+import { ExportButtons } from './ExportButtons';
+
+export function PreviewScreen() {
+  const archive = useArchive(useLocalSearchParams<{ archiveId: string }>().archiveId);
+  const actions = useArchiveActions();
+  if (!archive) return <ArchiveNotFoundScreen />;
+  return (
+    <Screen
+      header={
+        <StackHeader title="Preview">
+          <IconButton
+            icon={TrashIcon}
+            label="Delete archive"
+            isRaised
+            onPress={() => actions.deleteArchive(archive, navigateBack)}
+          />
+        </StackHeader>
+      }
+      footer={archive.status === 'ready' && <ExportButtons archive={archive} actions={actions} />}
+    >
+      <ArchiveDetail archive={archive} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+
+import type { BuildJob } from '@/archives/build/BuildJob';
+import { useServices } from '@/services/ServicesContext';
+import { Button } from '@/ui/Button';
+import { BanIcon, RulerIcon, TriangleAlertIcon } from '@/ui/icons';
+import { navigateBack } from '@/ui/navigation';
+import { StackHeader } from '@/ui/screen/headers';
+import { Screen } from '@/ui/screen/Screen';
+import { StateView, type MessageProps } from '@/ui/StateView';
+import { useAction } from '@/ui/useAction';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+
+import { describeOversizedFiles } from '../common/describeOversizedFiles';
+
+export function UnfinishedBuildScreen({ jobId, job }: { jobId: string; job: BuildJob }) {
+  const { buildService } = useServices();
+  const { confirmLabel, ...messageProps } = describeOutcome(job);
+  useAnnouncement(`${messageProps.title}. ${messageProps.message}`);
+  const [retryBuild, isRetrying] = useAction(async () => {
+    router.setParams({ jobId: await buildService.retryBuild(jobId) });
+  });
+
+  return (
+    <Screen
+      header={<StackHeader />}
+      footer={
+        <>
+          {confirmLabel !== undefined && (
+            <Button label={confirmLabel} isBusy={isRetrying} onPress={retryBuild} />
+          )}
+          <Button
+            label="Go back"
+            variant={confirmLabel === undefined ? 'primary' : 'plain'}
+            onPress={navigateBack}
+          />
+        </>
+      }
+    >
+      <StateView {...messageProps} />
+    </Screen>
+  );
+}
+
+function describeOutcome({
+  errorMessage,
+  oversizedFiles,
+}: BuildJob): MessageProps & { confirmLabel?: string } {
+  if (errorMessage === null) {
+    return {
+      icon: BanIcon,
+      tone: 'neutral',
+      title: 'Build cancelled',
+      message: 'Nothing was saved, and your files are unchanged.',
+    };
+  }
+  if (oversizedFiles.length > 0) {
+    return { icon: RulerIcon, tone: 'warning', ...describeOversizedFiles(oversizedFiles) };
+  }
+  return {
+    icon: TriangleAlertIcon,
+    tone: 'danger',
+    title: 'Build failed',
+    message: errorMessage,
+    confirmLabel: 'Try again',
+  };
+}

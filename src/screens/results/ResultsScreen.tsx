@@ -1,0 +1,90 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { sumBy } from 'remeda';
+
+import { formatBytes, formatCount } from '@/common/format';
+import type { EntitlementState } from '@/purchases/EntitlementService';
+import { AnimatedList } from '@/ui/AnimatedList';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { CheckIcon, ShareIcon, TicketIcon } from '@/ui/icons';
+import { layout } from '@/ui/layout';
+import { StackHeader } from '@/ui/screen/headers';
+import { Screen } from '@/ui/screen/Screen';
+import { Message } from '@/ui/StateView';
+import { CARD_GAP } from '@/ui/theme/metrics';
+
+import { ArchiveCard } from '../archive/ArchiveCard';
+import { ArchiveNotFoundScreen } from '../archive/ArchiveNotFoundScreen';
+import { StartNewZipButton } from '../archive/StartNewZipButton';
+import { useArchiveActions } from '../archive/useArchiveActions';
+import { useArchives } from '../archive/useArchives';
+import { useEntitlement } from '../paywall/usePaywall';
+import { WarningsBanner } from '../preview/WarningsBanner';
+
+/** The archives of a build that made several, with the price of exporting them. */
+export function ResultsScreen() {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const archives = useArchives().filter((archive) => archive.jobId === jobId);
+  const entitlement = useEntitlement();
+  const actions = useArchiveActions();
+  if (archives.length === 0) return <ArchiveNotFoundScreen />;
+
+  const lockedCount = archives.filter(({ unlockedBy }) => unlockedBy === 'none').length;
+  const nextArchive = archives.find(({ exportedCount }) => exportedCount === 0);
+  const fileCount = sumBy(archives, ({ entryCount }) => entryCount);
+  const totalBytes = sumBy(archives, ({ sizeBytes }) => sizeBytes);
+
+  return (
+    <Screen
+      header={<StackHeader title="Your ZIPs" />}
+      footer={
+        <>
+          {nextArchive && (
+            <Button
+              label={`Export ZIP ${archives.indexOf(nextArchive) + 1} of ${archives.length}`}
+              icon={ShareIcon}
+              onPress={() => actions.exportArchive(nextArchive, 'shareSheet')}
+            />
+          )}
+          <StartNewZipButton />
+        </>
+      }
+    >
+      <AnimatedList
+        data={archives}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <View style={[layout.stack, { marginBottom: CARD_GAP }]}>
+            <Message
+              icon={CheckIcon}
+              tone="success"
+              title={`${formatCount(archives.length, 'ZIP is', 'ZIPs are')} ready`}
+              message={`${formatCount(fileCount, 'file')} · ${formatBytes(totalBytes)}. Each ZIP opens on its own.`}
+            />
+            <Banner
+              tone="accent"
+              icon={TicketIcon}
+              title={describePrice(lockedCount, entitlement)}
+            />
+            <WarningsBanner archiveId={jobId} scope="build" />
+          </View>
+        }
+        renderItem={({ item: archive }) => (
+          <ArchiveCard
+            archive={archive}
+            actions={actions}
+            exportLabel="Export"
+            onPress={() => router.navigate(`/preview/${archive.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+function describePrice(lockedCount: number, { planStatus, credits }: EntitlementState): string {
+  if (lockedCount === 0) return 'All unlocked. Export them as often as you like.';
+  if (planStatus === 'active') return 'Exporting them is included in your plan.';
+  return `Exporting them all uses ${formatCount(lockedCount, 'credit')}. You have ${credits}.`;
+}

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import { LockIcon, SlidersHorizontalIcon } from '@/ui/icons';
+import { showTab } from '@/ui/navigation';
+
+import { MessageScreen } from '../common/MessageScreen';
+import { usePlanLock } from '../paywall/PlanLockCard';
+import { RuleForm } from './RuleForm';
+
+export function RuleEditorScreen() {
+  const { ruleId } = useLocalSearchParams<{ ruleId: string }>();
+  const { ruleService } = useServices();
+  const planLock = usePlanLock('rules');
+  // Both are read once: neither a deletion nor a lapsed plan replaces a form that is in use.
+  const [rule] = useState(() => ruleService.state.rules.find(({ id }) => id === ruleId));
+  const [wasLocked] = useState(planLock !== null);
+
+  if (planLock && wasLocked) return <MessageScreen icon={LockIcon} {...planLock} />;
+  if (rule || ruleId === 'new') return <RuleForm rule={rule ?? null} />;
+  return (
+    <MessageScreen
+      icon={SlidersHorizontalIcon}
+      tone="neutral"
+      title="Rule not found"
+      message="It has been deleted."
+      action={{ label: 'Go to Rules', onPress: () => showTab('/rules') }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useSnapshot } from 'valtio';
+
+import { useServices } from '@/services/ServicesContext';
+import { LockIcon, UnlinkIcon } from '@/ui/icons';
+import { StackHeader } from '@/ui/screen/headers';
+import { Screen } from '@/ui/screen/Screen';
+
+import { MessageScreen } from '../common/MessageScreen';
+import { useStaging } from '../common/useStaging';
+import { CreateScreen } from '../create/CreateScreen';
+import { usePlanLock } from '../paywall/PlanLockCard';
+import { EmptyStaging } from '../staging/EmptyStaging';
+import { useAddSources } from '../staging/useAddSources';
+
+const OPEN_SHORTCUTS_ACTION = {
+  label: 'Open Shortcuts',
+  onPress: () => router.replace('/shortcuts'),
+};
+
+/** The target of a shortcut's link: Create ZIP with the rule applied, once nothing is in the way. */
+export function ShortcutLinkScreen() {
+  const { shortcutId } = useLocalSearchParams<{ shortcutId: string }>();
+  const { rules, shortcuts } = useSnapshot(useServices().ruleService.state);
+  const { items, isRestoring } = useStaging();
+  const planLock = usePlanLock('shortcuts');
+  const addSources = useAddSources();
+  const shortcut = shortcuts.find(({ id }) => id === shortcutId);
+  const rule = rules.find(({ id }) => id === shortcut?.ruleId);
+
+  if (!shortcut) {
+    return (
+      <MessageScreen
+        icon={UnlinkIcon}
+        tone="neutral"
+        title="Shortcut not found"
+        message="It was deleted, or its link was made on another device."
+        action={OPEN_SHORTCUTS_ACTION}
+      />
+    );
+  }
+  if (!rule) {
+    return (
+      <MessageScreen
+        icon={UnlinkIcon}
+        tone="warning"
+        title="This shortcut's rule was deleted"
+        message={`Make a new shortcut to replace “${shortcut.label}”.`}
+        action={OPEN_SHORTCUTS_ACTION}
+      />
+    );
+  }
+  if (planLock) return <MessageScreen headerTitle={shortcut.label} icon={LockIcon} {...planLock} />;
+  if (items.length === 0 && !isRestoring) {
+    return (
+      <Screen header={<StackHeader title={shortcut.label} />}>
+        <EmptyStaging
+          addSources={addSources}
+          message={`Nothing is staged yet. Add some files, and “${rule.name}” is applied to them.`}
+        />
+      </Screen>
+    );
+  }
+  return <CreateScreen key={rule.id} initialRuleId={rule.id} />;
+}
