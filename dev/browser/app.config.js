@@ -1,0 +1,7 @@
+const deviceConfig = require('../device/app.config');
+
+module.exports = {
+  ...deviceConfig,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../../assets/favicon.png' },
+};
