@@ -9,12 +9,12 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   ...ESM_PACKAGES,
   '@?react-native',
   '@?expo',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',
   'standard-navigation',
 ];
 const PHONE_TEST_DIRECTORIES = ['acceptance', 'device', 'screens', 'ui'];
+const SETUP_FILE = '<rootDir>/test/support/setUpJest.ts';
 const SOURCE_PATH_MAPPING = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 function createPhoneProject(displayName, preset) {
@@ -23,6 +23,7 @@ function createPhoneProject(displayName, preset) {
     ...projectOptions,
     displayName,
     testMatch: PHONE_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/**/*.test.ts?(x)`),
+    setupFilesAfterEnv: [SETUP_FILE],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { ...preset.moduleNameMapper, ...SOURCE_PATH_MAPPING },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
@@ -41,6 +42,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: PHONE_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/`),
       moduleNameMapper: SOURCE_PATH_MAPPING,
+      setupFilesAfterEnv: [SETUP_FILE],
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
     },
     createPhoneProject('ios', iosPreset),
