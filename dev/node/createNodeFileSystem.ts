@@ -23,7 +23,7 @@ const ERROR_CODES: Partial<Record<string, PlatformErrorCode>> = {
 
 /**
  * Real files beneath `rootDirectoryPath`. As on a phone, every call blocks the JavaScript thread
- * except `copyFile` and `deleteDirectory`.
+ * except a copy or a deletion.
  */
 export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
   const createStorageDirectory = (name: string) => {
@@ -61,7 +61,7 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
         if (fs.existsSync(destinationPath)) throw new Error(`${destinationUri} already exists`);
         fs.renameSync(fileURLToPath(sourceUri), destinationPath);
       }),
-    deleteFile: (uri) => mapErrors(() => fs.rmSync(fileURLToPath(uri), { force: true })),
+    deleteFile: (uri) => mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true })),
     deleteDirectory: (uri) =>
       mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true, recursive: true })),
     getFreeSpaceBytes: () =>

@@ -43,7 +43,10 @@ describe('getRequiredSpaceBytes', () => {
     harness.hooks.beforeFileSystemCall = () => {
       peakBytes = Math.max(
         peakBytes,
-        sumBy(harness.listStoredFiles(), (path) => statSync(path).size),
+        sumBy(
+          harness.listStoredFiles(),
+          (path) => statSync(path, { throwIfNoEntry: false })?.size ?? 0,
+        ),
       );
     };
 

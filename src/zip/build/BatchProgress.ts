@@ -3,9 +3,6 @@ import type { FileSystem } from '@/platform/FileSystem';
 import type { EngineProgress } from '../ZipEngine';
 import type { Batch } from './createBatches';
 
-/** Two builds that alternate small batches wait for less than this, and should not flicker. */
-const MIN_REPORTED_WAIT_MS = 300;
-
 interface Stage {
   phase: EngineProgress['phase'];
   /** The share of the batch's remaining work that the stage stands for. */
@@ -21,7 +18,6 @@ export class BatchProgress {
   readonly batch: Batch;
   private readonly onStageStart: () => void;
   private stage: Stage = { phase: 'compressing', share: 0, expectedBytes: 0, outputUri: null };
-  private stageStartedAtMs = 0;
   private stageStartFraction = 0;
   private writtenBytes = 0;
 
@@ -31,9 +27,7 @@ export class BatchProgress {
   }
 
   get phase(): EngineProgress['phase'] {
-    if (this.stage.phase !== 'waiting') return this.stage.phase;
-    const waitedMs = performance.now() - this.stageStartedAtMs;
-    return waitedMs >= MIN_REPORTED_WAIT_MS ? 'waiting' : 'compressing';
+    return this.stage.phase;
   }
 
   /** Never decreases. */
@@ -49,7 +43,6 @@ export class BatchProgress {
     { share = 0, expectedBytes = 0, outputUri = null }: Partial<Omit<Stage, 'phase'>> = {},
   ): void {
     this.stageStartFraction = this.fraction;
-    this.stageStartedAtMs = performance.now();
     this.stage = { phase, share, expectedBytes, outputUri };
     this.writtenBytes = 0;
     this.onStageStart();

@@ -6,6 +6,8 @@ import { BatchProgress } from './BatchProgress';
 import type { Batch } from './createBatches';
 
 const REPORT_INTERVAL_MS = 100;
+/** Every batch waits briefly for the native queue, which should not make the display flicker. */
+const MIN_REPORTED_WAIT_MS = 300;
 
 /** Reports a build's progress ten times a second, and at once when its phase changes. */
 export class ProgressReporter {
@@ -18,6 +20,7 @@ export class ProgressReporter {
   private finishedBytes = 0;
   private finishedFileCount = 0;
   private isVerifying = false;
+  private waitStartedAtMs: number | null = null;
 
   constructor(workspace: Workspace, onProgress: (progress: EngineProgress) => void) {
     this.workspace = workspace;
@@ -49,13 +52,19 @@ export class ProgressReporter {
     this.timer = null;
   }
 
-  private get phase(): EngineProgress['phase'] {
+  private updatePhase(): EngineProgress['phase'] {
     if (this.isVerifying) return 'verifying';
-    return this.activeBatches[0]?.phase ?? 'compressing';
+    const phase = this.activeBatches[0]?.phase ?? 'compressing';
+    if (phase !== 'waiting') {
+      this.waitStartedAtMs = null;
+      return phase;
+    }
+    this.waitStartedAtMs ??= performance.now();
+    return performance.now() - this.waitStartedAtMs >= MIN_REPORTED_WAIT_MS ? phase : 'compressing';
   }
 
   private reportPhaseChange(): void {
-    if (this.phase !== this.reportedPhase) this.reportProgress();
+    if (this.updatePhase() !== this.reportedPhase) this.reportProgress();
   }
 
   private async measureAndReport(): Promise<void> {
@@ -69,7 +78,7 @@ export class ProgressReporter {
     const activeBytes = sumBy(this.activeBatches, ({ batch, fraction }) =>
       Math.floor(batch.sourceBytes * fraction),
     );
-    this.reportedPhase = this.phase;
+    this.reportedPhase = this.updatePhase();
     this.onProgress({
       phase: this.reportedPhase,
       processedBytes: this.finishedBytes + activeBytes,

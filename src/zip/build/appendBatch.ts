@@ -21,15 +21,17 @@ interface AppendContext extends BuildContext {
 
 /** Appends the entries of a compressed batch to the archive, and deletes the batch's files. */
 export async function appendBatch(context: AppendContext, batch: CompressedBatch): Promise<void> {
-  const { log, progress } = context;
-  const { fileSystem } = context.workspace;
+  const { workspace, log, progress } = context;
+  const { fileSystem } = workspace;
+  const deleteBatchArchive = () =>
+    workspace.waitForNativeCall(fileSystem.deleteFile(batch.archive.uri));
   const files = await verifyBatch(context, batch);
   const expectedBytes = sumBy(files, ({ batchEntry }) => batchEntry.payload.compressedBytes);
   progress.startStage('compressing', { share: 1, expectedBytes });
 
   if (files.every(isCopiedFromSource)) {
     // Deleting first means that a large stored file is never on the disk a third time.
-    await fileSystem.deleteFile(batch.archive.uri);
+    await deleteBatchArchive();
     await log.mapSources(files, (file) => appendFromSource(context, file));
     return;
   }
@@ -41,7 +43,7 @@ export async function appendBatch(context: AppendContext, batch: CompressedBatch
         : appendFromBatchArchive(context, file, reader),
     );
   });
-  await fileSystem.deleteFile(batch.archive.uri);
+  await deleteBatchArchive();
 }
 
 /**

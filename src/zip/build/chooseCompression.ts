@@ -9,7 +9,6 @@ import type { LocalFile } from '../sources/LocalFile';
 import { ignoreSourceError } from '../sources/SourceError';
 import type { BuildContext } from './BuildContext';
 import { type Batch, MAX_BATCH_BYTES } from './createBatches';
-import type { PreparedFile } from './prepareBatch';
 
 /** Deflating takes some 20 times as long as storing, which a smaller saving does not justify. */
 const MAX_WORTHWHILE_RATIO = 0.98;
@@ -32,19 +31,19 @@ const NO_COMPRESSION: Compression = { deflateLevel: 0, expectedRatio: 1 };
 export async function chooseCompression(
   { workspace, options, totalBytes }: BuildContext,
   { policy, sourceBytes }: Batch,
-  firstFile: PreparedFile,
+  firstFile: (LocalFile & { name: string }) | undefined,
 ): Promise<Compression> {
-  if (policy === 'store') return NO_COMPRESSION;
+  if (policy === 'store' || firstFile === undefined) return NO_COMPRESSION;
   const deflateLevel = DEFLATE_LEVELS[options.level];
   if (policy === 'deflate' && sourceBytes <= MAX_BATCH_BYTES) {
     return { deflateLevel, expectedRatio: 1 };
   }
 
-  const expectedRatio = await measureFileRatio(workspace, firstFile.content, deflateLevel);
+  const expectedRatio = await measureFileRatio(workspace, firstFile, deflateLevel);
   if (policy === 'deflate') return { deflateLevel, expectedRatio };
   if (expectedRatio > MAX_WORTHWHILE_RATIO) return NO_COMPRESSION;
 
-  if (hasCompressedExtension(firstFile.file.source.name)) {
+  if (hasCompressedExtension(firstFile.name)) {
     if (expectedRatio > MAX_WORTHWHILE_RATIO_IF_COMPRESSED) return NO_COMPRESSION;
     // The storage check assumed that this file would be stored, which needs no second copy.
     const freeBytes = await workspace.fileSystem.getFreeSpaceBytes();

@@ -1,4 +1,4 @@
-import { partition, sumBy, zip } from 'remeda';
+import { sumBy, zip } from 'remeda';
 
 import { hasErrorCode } from '@/common/AppError';
 
@@ -7,13 +7,12 @@ import { type BatchArchive, createBatchArchive } from '../compression/createBatc
 import { readChunks, withReader } from '../io/readers';
 import { throwIfStorageFull } from '../runtime/throwIfStorageFull';
 import type { Workspace } from '../runtime/Workspace';
-import { assertUnchanged, type LocalFile, releaseLocalFile } from '../sources/LocalFile';
+import { assertUnchanged, type LocalFile } from '../sources/LocalFile';
 import { throwAsSourceError } from '../sources/SourceError';
 import { ZipError } from '../ZipError';
 import type { BatchProgress } from './BatchProgress';
 import type { BuildContext } from './BuildContext';
-import { chooseCompression, type Compression } from './chooseCompression';
-import type { PreparedFile } from './prepareBatch';
+import type { PreparedBatch, PreparedFile } from './prepareBatch';
 
 // The native share of a batch's remaining time. The rest is spent appending it to the archive.
 const STORE_PROGRESS_SHARE = 0.5;
@@ -31,15 +30,33 @@ export interface CompressedFile extends PreparedFile {
 /** Compresses a batch natively. Resolves to null when none of its files is left. */
 export async function compressBatch(
   context: BuildContext,
-  files: PreparedFile[],
+  { files, compression }: PreparedBatch,
   progress: BatchProgress,
 ): Promise<CompressedBatch | null> {
-  if (files[0] === undefined) return null;
+  if (files.length === 0) return null;
+  const { workspace, options, log } = context;
+  const { deflateLevel, expectedRatio } = compression;
+  const sourceUris = files.map(({ content }) => content.uri);
+  const share = deflateLevel === 0 ? STORE_PROGRESS_SHARE : DEFLATE_PROGRESS_SHARE;
+  const expectedBytes = sumBy(files, ({ content }) => content.sizeBytes) * expectedRatio;
   progress.startStage('waiting');
-  const compression = await chooseCompression(context, progress.batch, files[0]);
-  const candidates =
-    compression.deflateLevel === 0 ? await omitOversizedFiles(context, files) : files;
-  return compressFiles(context, candidates, compression, progress);
+  try {
+    const archive = await createBatchArchive(
+      workspace,
+      { sourceUris, deflateLevel, password: options.password },
+      (outputUri) => progress.startStage('compressing', { share, expectedBytes, outputUri }),
+    );
+    return { archive, files };
+  } catch (error) {
+    if (hasErrorCode(error, 'CANCELLED') || hasErrorCode(error, 'STORAGE_FULL')) throw error;
+    // One bad source fails the whole call. If there is none, the compressor itself failed.
+    const readableFiles = await log.mapSources(files, async (file) => {
+      await assertReadable(workspace, file.content);
+      return file;
+    });
+    if (readableFiles.length === files.length) throw error;
+    return compressBatch(context, { files: readableFiles, compression }, progress);
+  }
 }
 
 /** Pairs each file with its entry, and leaves out those that changed or were not read in full. */
@@ -62,51 +79,6 @@ export function verifyBatch(
       `originalBytes is ${batchEntry.payload.originalBytes}; expected ${content.sizeBytes}`,
     );
   });
-}
-
-/** A stored file's size is known in advance, so one that cannot fit is never read. */
-async function omitOversizedFiles(
-  { workspace, options, log }: BuildContext,
-  files: PreparedFile[],
-): Promise<PreparedFile[]> {
-  const limitBytes = options.sizeLimitBytes ?? Infinity;
-  const [oversized, remaining] = partition(files, ({ content }) => content.sizeBytes > limitBytes);
-  for (const { file, content } of oversized) {
-    log.recordWarning(file, 'overSizeLimit');
-    await releaseLocalFile(workspace.fileSystem, content);
-  }
-  return remaining;
-}
-
-async function compressFiles(
-  context: BuildContext,
-  files: PreparedFile[],
-  compression: Compression,
-  progress: BatchProgress,
-): Promise<CompressedBatch | null> {
-  if (files.length === 0) return null;
-  const { workspace, options, log } = context;
-  const { deflateLevel, expectedRatio } = compression;
-  const sourceUris = files.map(({ content }) => content.uri);
-  const share = deflateLevel === 0 ? STORE_PROGRESS_SHARE : DEFLATE_PROGRESS_SHARE;
-  const expectedBytes = sumBy(files, ({ content }) => content.sizeBytes) * expectedRatio;
-  try {
-    const archive = await createBatchArchive(
-      workspace,
-      { sourceUris, deflateLevel, password: options.password },
-      (outputUri) => progress.startStage('compressing', { share, expectedBytes, outputUri }),
-    );
-    return { archive, files };
-  } catch (error) {
-    if (hasErrorCode(error, 'CANCELLED') || hasErrorCode(error, 'STORAGE_FULL')) throw error;
-    // One bad source fails the whole call. If there is none, the compressor itself failed.
-    const readableFiles = await log.mapSources(files, async (file) => {
-      await assertReadable(workspace, file.content);
-      return file;
-    });
-    if (readableFiles.length === files.length) throw error;
-    return compressFiles(context, readableFiles, compression, progress);
-  }
 }
 
 /** Throws a `SourceError` if a source explains a failure. The engine's own copy never does. */

@@ -1,3 +1,5 @@
+import { partition } from 'remeda';
+
 import { assertWithinSizeLimits } from '../limits';
 import type { ManifestFile } from '../manifest/BuildManifest';
 import { createSmallerPhoto, shouldResize } from '../photos/createSmallerPhoto';
@@ -9,6 +11,7 @@ import {
 } from '../sources/LocalFile';
 import type { BatchProgress } from './BatchProgress';
 import type { BuildContext } from './BuildContext';
+import { chooseCompression, type Compression } from './chooseCompression';
 
 const COPY_PROGRESS_SHARE = 0.3;
 
@@ -22,13 +25,28 @@ export interface PreparedFile {
   sourceBytes: number;
 }
 
-/** Makes each file of a batch readable by the native library, and resizes photos. */
-export function prepareBatch(
+export interface PreparedBatch {
+  files: PreparedFile[];
+  compression: Compression;
+}
+
+/** Makes each file readable by the native library, resizes photos, and chooses the level. */
+export async function prepareBatch(
   context: BuildContext,
   progress: BatchProgress,
-): Promise<PreparedFile[]> {
-  const items = progress.batch.files.map((file) => ({ file }));
-  return context.log.mapSources(items, ({ file }) => prepareFile(context, file, progress));
+): Promise<PreparedBatch> {
+  const { batch } = progress;
+  const items = batch.files.map((file) => ({ file }));
+  const files = await context.log.mapSources(items, ({ file }) =>
+    prepareFile(context, file, progress),
+  );
+
+  // A sample queues for the native library as a batch does.
+  progress.startStage('waiting');
+  const firstFile = files[0] && { name: files[0].file.source.name, ...files[0].content };
+  const compression = await chooseCompression(context, batch, firstFile);
+  const isStored = compression.deflateLevel === 0;
+  return { files: isStored ? await omitOversizedFiles(context, files) : files, compression };
 }
 
 async function prepareFile(
@@ -55,4 +73,18 @@ async function prepareFile(
   await assertUnchanged(workspace.fileSystem, content);
   await releaseLocalFile(workspace.fileSystem, content);
   return { ...original, content: smallerPhoto, entryPath: await jpegPaths.allocatePath(file.path) };
+}
+
+/** A stored file's size is known in advance, so one that cannot fit is never read. */
+async function omitOversizedFiles(
+  { workspace, options, log }: BuildContext,
+  files: PreparedFile[],
+): Promise<PreparedFile[]> {
+  const limitBytes = options.sizeLimitBytes ?? Infinity;
+  const [oversized, remaining] = partition(files, ({ content }) => content.sizeBytes > limitBytes);
+  for (const { file, content } of oversized) {
+    log.recordWarning(file, 'overSizeLimit');
+    await releaseLocalFile(workspace.fileSystem, content);
+  }
+  return remaining;
 }

@@ -24,16 +24,19 @@ export async function runPipeline(
   reporter: ProgressReporter,
 ): Promise<void> {
   const enqueuePreparation = pLimit(1);
-  const enqueueCompression = pLimit(1);
   const enqueueAppend = pLimit(1);
 
   async function processBatch(batch: Batch): Promise<void> {
     const progress = reporter.startBatch(batch);
-    const files = await enqueuePreparation(() => prepareBatch(context, progress));
-    const compressed = await enqueueCompression(() => compressBatch(context, files, progress));
-    if (compressed !== null) {
-      await enqueueAppend(() => appendBatch({ ...context, writer, progress }, compressed));
-    }
+    const compression = enqueuePreparation(() => prepareBatch(context, progress)).then((prepared) =>
+      compressBatch(context, prepared, progress),
+    );
+    // Queueing before the compression ends keeps the entries in the order of the batches.
+    const append = enqueueAppend(async () => {
+      const compressed = await compression;
+      if (compressed !== null) await appendBatch({ ...context, writer, progress }, compressed);
+    });
+    await Promise.all([compression, append]);
     reporter.finishBatch(progress);
   }
 

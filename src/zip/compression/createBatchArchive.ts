@@ -20,12 +20,10 @@ export async function createBatchArchive(
   request: Omit<NativeZipRequest, 'outputUri'>,
   onStart?: (outputUri: string) => void,
 ): Promise<BatchArchive> {
-  const { fileSystem, scheduler, signal } = workspace;
+  const { fileSystem, signal } = workspace;
   const uri = await workspace.createTemporaryUri('zip');
   try {
-    await workspace.waitForNativeCall(
-      scheduler.zipFiles({ ...request, outputUri: uri }, signal, () => onStart?.(uri)),
-    );
+    await workspace.zipFiles({ ...request, outputUri: uri }, () => onStart?.(uri));
     const entries = await readArchiveEntries(fileSystem, uri);
     assertFieldEquals('entry count', entries.length, request.sourceUris.length);
     assertFieldEquals(

@@ -1,5 +1,5 @@
 import { forEachTimeSliced, mapTimeSliced } from '../runtime/timeSlicing';
-import { addCopyNumber, getNameKey, sanitizeEntryName } from './entryNames';
+import { addCopyNumber, getNameKey, normalizeName, sanitizeEntryName } from './entryNames';
 
 interface NamedNode<Node> {
   node: Node;
@@ -22,7 +22,7 @@ export async function assignEntryNames<Node extends { name: string }>(
   // Usable names are reserved first, so that a generated name never displaces one.
   const namedNodes = await mapTimeSliced(siblings, (node) => {
     const entryName = sanitizeEntryName(node.name);
-    const isKept = entryName === node.name.normalize('NFC') && reserveName(entryName);
+    const isKept = entryName === normalizeName(node.name) && reserveName(entryName);
     return { node, entryName, isRenamed: !isKept };
   });
 

@@ -1,3 +1,5 @@
+import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+
 import { assertWithinEntryLimit, assertWithinSizeLimits } from '../limits';
 import type { SourceNode } from '../sources/SourceNode';
 import { assignEntryNames } from './assignEntryNames';
@@ -24,6 +26,7 @@ async function addNodes(
   parent: { pathPrefix: string; originalPathPrefix: string },
 ): Promise<void> {
   for (const { node, entryName, isRenamed } of await assignEntryNames(siblings)) {
+    if (isTimeSliceExpired()) await yieldToEventLoop();
     const path = parent.pathPrefix + entryName;
     const originalPath = parent.originalPathPrefix + node.name;
     if (isRenamed) {

@@ -14,6 +14,7 @@ const SYSTEM_METADATA_NAMES = new Set([
   'system volume information',
 ]);
 
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const ICLOUD_PLACEHOLDER = /^\.(.+)\.icloud$/;
 /** What Windows forbids, control characters, and unpaired surrogates, which UTF-8 cannot hold. */
 const FORBIDDEN_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
@@ -33,9 +34,14 @@ export function getPlaceholderTargetName(name: string): string | null {
   return ICLOUD_PLACEHOLDER.exec(name)?.[1] ?? null;
 }
 
+/** Returns NFC. An ASCII name skips `normalize`, which Hermes delegates to the platform. */
+export function normalizeName(name: string): string {
+  return NON_ASCII_CHARACTER.test(name) ? name.normalize('NFC') : name;
+}
+
 /** Returns one NFC path component that Windows, macOS and Linux accept. */
 export function sanitizeEntryName(name: string): string {
-  const validName = fitName(name.normalize('NFC').replace(FORBIDDEN_CHARACTERS, '_'));
+  const validName = fitName(normalizeName(name).replace(FORBIDDEN_CHARACTERS, '_'));
   const unreservedName = DEVICE_NAME.test(validName) ? fitName(`_${validName}`) : validName;
   return (
     unreservedName.replace(TRAILING_DOTS_AND_SPACES, (ending) => '_'.repeat(ending.length)) || '_'
@@ -45,7 +51,7 @@ export function sanitizeEntryName(name: string): string {
 /** Names with equal keys are one file on a case-insensitive file system. */
 export function getNameKey(name: string): string {
   // Both conversions are needed to equate all of "ẞ", "ß", "σ" and "ς" with their other forms.
-  return name.toLowerCase().toUpperCase().normalize('NFC');
+  return normalizeName(name.toLowerCase().toUpperCase());
 }
 
 /** Returns `name`, or else the first of "a (2).txt", "a (3).txt", ... that is not taken. */

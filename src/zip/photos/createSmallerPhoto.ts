@@ -30,9 +30,13 @@ export async function createSmallerPhoto(
   );
   if (isUnsuitable) return null;
 
-  const uri = await workspace.waitForNativeCall(
-    resizeIntoWorkspace(workspace, photo.uri, LONG_EDGE_PIXELS[photoSize]),
-  );
+  const uri = await workspace
+    .resizePhoto(photo.uri, LONG_EDGE_PIXELS[photoSize])
+    .catch(async (cause: unknown) => {
+      if (!hasErrorCode(cause, 'IMAGE_UNREADABLE')) throw cause;
+      await throwIfStorageFull(fileSystem, { cause });
+      return null;
+    });
   if (uri === null) return null;
   const info = await getExistingFileInfo(fileSystem, uri);
   if (info.sizeBytes > 0 && info.sizeBytes < photo.sizeBytes) {
@@ -40,25 +44,4 @@ export async function createSmallerPhoto(
   }
   await fileSystem.deleteFile(uri);
   return null;
-}
-
-async function resizeIntoWorkspace(
-  workspace: Workspace,
-  photoUri: string,
-  longEdgePixels: number,
-): Promise<string | null> {
-  const { fileSystem, scheduler, signal } = workspace;
-  let resizedUri: string | null = null;
-  try {
-    resizedUri = await scheduler.resizePhoto(photoUri, longEdgePixels, signal);
-    if (resizedUri === null) return null;
-    const uri = await workspace.createTemporaryUri('jpg');
-    await fileSystem.moveFile(resizedUri, uri);
-    return uri;
-  } catch (error) {
-    if (resizedUri !== null) await fileSystem.deleteFile(resizedUri);
-    if (!hasErrorCode(error, 'IMAGE_UNREADABLE')) throw error;
-    await throwIfStorageFull(fileSystem, { cause: error });
-    return null;
-  }
 }

@@ -5,9 +5,8 @@ import type { Images } from '@/platform/Images';
 import type { NativeZip, NativeZipRequest } from '@/platform/NativeZip';
 
 /**
- * Submits native jobs one at a time, in order of arrival. Each build queues one job at a time, so
- * concurrent builds alternate. A job keeps its slot until the native side settles, also after a
- * cancellation: the next call would reset the library's single cancel flag.
+ * Submits native jobs one at a time, in order of arrival. A job keeps its slot until the native
+ * side settles, also after a cancellation: the next call would reset the library's cancel flag.
  */
 export class NativeScheduler {
   private readonly nativeZip: NativeZip;

@@ -1,12 +1,17 @@
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { randomString } from 'remeda';
 
 import { CancellationError, throwIfCancelled } from '@/common/cancellation';
 import { joinUri } from '@/common/uri';
 import type { FileSystem } from '@/platform/FileSystem';
+import type { NativeZipRequest } from '@/platform/NativeZip';
 
 import type { NativeScheduler } from './NativeScheduler';
 
-export interface EngineEnvironment {
+const SLOW_DELETION_MS = 50;
+
+interface EngineEnvironment {
   fileSystem: FileSystem;
   scheduler: NativeScheduler;
   temporaryDirectoryUri: string;
@@ -15,7 +20,8 @@ export interface EngineEnvironment {
 /** The files and the cancellation scope of one engine call. */
 export class Workspace {
   readonly fileSystem: FileSystem;
-  readonly scheduler: NativeScheduler;
+  private readonly scheduler: NativeScheduler;
+  private readonly enqueueZipJob = pLimit(1);
   private readonly controller = new AbortController();
   readonly signal = this.controller.signal;
   private readonly id = randomString(16);
@@ -75,6 +81,22 @@ export class Workspace {
     this.outputUris.push(uri);
   }
 
+  /** A workspace has one job at a time in the scheduler's queue, so concurrent builds alternate. */
+  zipFiles(request: NativeZipRequest, onStart: () => void): Promise<void> {
+    return this.waitForNativeCall(
+      this.enqueueZipJob(() => this.scheduler.zipFiles(request, this.signal, onStart)),
+    );
+  }
+
+  /** Resolves to a temporary JPEG, or to null when the photo is small already. */
+  resizePhoto(photoUri: string, longEdgePixels: number): Promise<string | null> {
+    return this.waitForNativeCall(
+      this.scheduler
+        .resizePhoto(photoUri, longEdgePixels, this.signal)
+        .then((uri) => (uri === null ? null : this.moveIntoWorkspace(uri, 'jpg'))),
+    );
+  }
+
   /**
    * Waits for native work that cannot be interrupted. A cancellation rejects at once, and whatever
    * the abandoned call still writes is deleted when it settles.
@@ -93,6 +115,17 @@ export class Workspace {
     });
   }
 
+  private async moveIntoWorkspace(uri: string, extension: string): Promise<string> {
+    try {
+      const temporaryUri = await this.createTemporaryUri(extension);
+      await this.fileSystem.moveFile(uri, temporaryUri);
+      return temporaryUri;
+    } catch (error) {
+      await this.fileSystem.deleteFile(uri);
+      throw error;
+    }
+  }
+
   // A failed deletion must not replace the task's own outcome. The next launch deletes the file.
 
   private async deleteTemporaryFiles(): Promise<void> {
@@ -101,6 +134,17 @@ export class Workspace {
   }
 
   private async deleteOutputs(): Promise<void> {
-    await Promise.allSettled(this.outputUris.map((uri) => this.fileSystem.deleteFile(uri)));
+    await Promise.allSettled(this.outputUris.map((uri) => unlinkFile(this.fileSystem, uri)));
   }
+}
+
+/** Resolves once the file's name is gone. Freeing gigabytes of blocks takes up to a second more. */
+function unlinkFile(fileSystem: FileSystem, uri: string): Promise<void> {
+  const deletion = fileSystem.deleteFile(uri);
+  return pTimeout(deletion, {
+    milliseconds: SLOW_DELETION_MS,
+    async fallback() {
+      if ((await fileSystem.getFileInfo(uri)) !== null) await deletion;
+    },
+  });
 }

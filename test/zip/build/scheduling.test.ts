@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -66,10 +66,21 @@ describe('cancelling a build', () => {
 
     await resumeBuild();
 
-    await waitUntil(
-      () => finishCall.mock.calls.length > 0 && harness.listStoredFiles().length === 0,
-    );
-    expect(finishCall).toHaveReturned();
+    const directoryPath = path.dirname(fileURLToPath(harness.nativeRequests[0].outputUri));
+    await waitUntil(() => finishCall.mock.calls.length > 0 && !existsSync(directoryPath));
+    expect(harness.listStoredFiles()).toEqual([]);
+  });
+
+  it("does not wait for a deleted archive's blocks to be freed", async () => {
+    const harness = createEngineHarness(FILES);
+    const { cancelBuild } = await startSuspendedBuild(harness);
+    harness.hooks.beforeFileSystemCall = async ({ method, uri }) => {
+      if (method !== 'deleteFile') return;
+      rmSync(fileURLToPath(uri));
+      await createBarrier().waitForRelease();
+    };
+
+    expect(await cancelBuild()).toMatchObject({ code: 'CANCELLED' });
   });
 
   it('leaves no file, at whichever file-system call it happens', async () => {

@@ -1,4 +1,13 @@
-import { appendFileSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  existsSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
+import { fileURLToPath } from 'node:url';
 
 import { PlatformError } from '@/platform/PlatformError';
 
@@ -45,6 +54,20 @@ describe.each(['file', 'content'])('a %s:// source', (scheme) => {
     harness.hooks.beforeFileSystemCall = () => appendFileSync(harness.getSourcePath('b.txt'), 'b');
 
     await expectOnlySecondFileOmitted(await harness.buildArchives(), 'changed');
+  });
+});
+
+describe('a content:// source whose copy ends early', () => {
+  it('is reported as unreadable', async () => {
+    const harness = createEngineHarness(FILES, { scheme: 'content' });
+    harness.hooks.beforeFileSystemCall = ({ method, uri }) => {
+      if (method !== 'getFileInfo' || !uri.endsWith('.copy')) return;
+      const copyPath = fileURLToPath(uri);
+      if (existsSync(copyPath) && readFileSync(copyPath, 'latin1') === FILES['b.txt'])
+        truncateSync(copyPath, 10);
+    };
+
+    await expectOnlySecondFileOmitted(await harness.buildArchives(), 'unreadable');
   });
 });
 

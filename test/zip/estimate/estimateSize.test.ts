@@ -87,13 +87,20 @@ describe('estimateSize', () => {
     expect(harness.hooks.resizePhoto).toHaveBeenCalledTimes(4);
   });
 
-  it('compresses a bounded number of samples', async () => {
-    const harness = createEngineHarness(createNumberedFiles(600, () => 'a'.repeat(100)));
+  it.each([1, 600])(
+    'bounds its samples for 600 files with %d extensions',
+    async (extensionCount) => {
+      const names = Array.from(
+        { length: 600 },
+        (_, index) => `${index}.x${index % extensionCount}`,
+      );
+      const harness = createEngineHarness(Object.fromEntries(names.map((name) => [name, 'a'])));
 
-    await harness.estimateSize();
+      await harness.estimateSize();
 
-    expect(countSamples(harness)).toBeLessThan(300);
-  });
+      expect(countSamples(harness)).toBeLessThan(200);
+    },
+  );
 
   it('reuses its samples when another option changes', async () => {
     const harness = createEngineHarness({ 'a.txt': 'a'.repeat(100) });

@@ -17,9 +17,9 @@ const OVERSIZED_FILES = {
 
 describe('a build with a size limit', () => {
   it.each([
-    ['exactly', 0, 1],
-    ['one byte over', 1, 2],
-  ])('that is %s the limit (by %d) makes %d archives', async (_, excessBytes, expectedCount) => {
+    ['one archive at exactly the limit', 0, 1],
+    ['two archives at one byte over it', 1, 2],
+  ])('makes %s', async (_, excessBytes, expectedCount) => {
     const harness = createEngineHarness(TWO_FILES);
     const { archive } = await harness.buildArchives();
 
@@ -52,6 +52,14 @@ describe('a build with a size limit', () => {
     await expect(build).rejects.toMatchObject({
       code: 'FILES_OVER_SIZE_LIMIT',
       files: [{ path: 'b.jpg' }, { path: 'c.bin' }],
+    });
+  });
+
+  it('names a single oversized file in its message', async () => {
+    const harness = createEngineHarness({ 'film.mp4': createRandomContent(2000) });
+
+    await expect(harness.buildArchives({ sizeLimitBytes: 1000 })).rejects.toMatchObject({
+      userMessage: '"film.mp4" is too large for the size limit, even when zipped alone.',
     });
   });
 
