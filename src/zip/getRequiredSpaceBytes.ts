@@ -13,6 +13,9 @@ import type { CompressionOptions } from './ZipEngine';
 const MAX_ENTRY_OVERHEAD_BYTES = 150;
 /** A path occurs in both headers, and a UTF-16 code unit takes up to three bytes. */
 const MAX_BYTES_PER_PATH_CODE_UNIT = 6;
+// Batch archives have headers of their own, and deflate slightly enlarges what it cannot shrink.
+const MAX_BATCH_HEADER_BYTES = 40_000;
+const MAX_DEFLATE_EXPANSION = 1.002;
 
 /** Returns the peak disk use of a build in which nothing shrinks: at least 1.1 times the total. */
 export function getRequiredSpaceBytes(
@@ -37,11 +40,12 @@ export function getRequiredSpaceBytes(
   const batchCount = hasContentSources ? MAX_ACTIVE_BATCHES : 1;
   const largestSizes = largeTemporarySizes.sort((left, right) => right - left).slice(0, batchCount);
   const smallBatchBytes = (batchCount - largestSizes.length) * MAX_BATCH_BYTES;
-  const temporaryBytes = sum(largestSizes) + Math.min(smallFileBytes, smallBatchBytes);
+  const batchBytes = sum(largestSizes) + Math.min(smallFileBytes, smallBatchBytes);
+  const temporaryBytes = Math.ceil(batchBytes * MAX_DEFLATE_EXPANSION) + MAX_BATCH_HEADER_BYTES;
 
   // Parts are copied from one complete archive.
   const mayBeSplit = options.sizeLimitBytes !== null && archiveBytes > options.sizeLimitBytes;
-  const peakBytes = archiveBytes + (mayBeSplit ? archiveBytes : temporaryBytes);
+  const peakBytes = archiveBytes + Math.max(temporaryBytes, mayBeSplit ? archiveBytes : 0);
   return Math.max(peakBytes, totalBytes + Math.ceil(totalBytes / 10));
 }
 
