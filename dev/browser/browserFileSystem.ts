@@ -1,4 +1,4 @@
-import { del, entries, set } from 'idb-keyval';
+import { createStore, del, entries, set } from 'idb-keyval';
 
 import { joinUri } from '@/common/uri';
 import type { DirectoryChild, FileInfo, FileSystem } from '@/platform/FileSystem';
@@ -11,8 +11,10 @@ const FREE_SPACE_BYTES = 64e9;
 /** Access to a picked directory ends with the page, as it ends with the process on iOS. */
 const TRANSIENT_URI_PATTERN = /^file:\/\/\/(picked|cache\/temporary)\//;
 
+const fileStore = createStore('files', 'files');
+
 /** Every file by URI. Directories exist only as prefixes. */
-const loadedFiles = entries<string, Blob>().then((storedFiles) => new Map(storedFiles));
+const loadedFiles = entries<string, Blob>(fileStore).then((storedFiles) => new Map(storedFiles));
 
 export async function readBlob(uri: string): Promise<Blob> {
   const blob = (await loadedFiles).get(uri);
@@ -21,12 +23,12 @@ export async function readBlob(uri: string): Promise<Blob> {
 }
 
 export async function writeBlob(uri: string, blob: Blob): Promise<void> {
-  if (!TRANSIENT_URI_PATTERN.test(uri)) await set(uri, blob);
+  if (!TRANSIENT_URI_PATTERN.test(uri)) await set(uri, blob, fileStore);
   (await loadedFiles).set(uri, blob);
 }
 
 async function deleteFile(uri: string): Promise<void> {
-  if (!TRANSIENT_URI_PATTERN.test(uri)) await del(uri);
+  if (!TRANSIENT_URI_PATTERN.test(uri)) await del(uri, fileStore);
   (await loadedFiles).delete(uri);
 }
 

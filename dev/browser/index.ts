@@ -1,13 +1,12 @@
 import '@expo/metro-runtime';
 
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
-
 import { registerApp } from '@/registerApp';
 
 import { FakePurchaseService } from '../billing/FakePurchaseService';
 import { browserFileSystem as fileSystem } from './browserFileSystem';
 import { browserImages } from './browserImages';
 import { browserNativeZip } from './browserNativeZip';
+import { createDatabaseAdapter } from './createDatabaseAdapter';
 import { BrowserDropTarget, browserFileExporter, browserPickers } from './fileTransfer';
 import { installControls } from './installControls';
 import {
@@ -22,14 +21,7 @@ const purchaseService = new FakePurchaseService({ fileSystem, cryptography });
 installControls(purchaseService);
 registerApp({
   appLifecycle: browserAppLifecycle,
-  createDatabaseAdapter: (options) =>
-    new LokiJSAdapter({
-      ...options,
-      dbName: 'zip-file-compression',
-      useWebWorker: false,
-      useIncrementalIndexedDB: true,
-      extraLokiOptions: { autosaveInterval: 50 },
-    }),
+  createDatabaseAdapter,
   cryptography,
   DropTarget: BrowserDropTarget,
   fileExporter: browserFileExporter,

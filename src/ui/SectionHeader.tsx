@@ -17,5 +17,5 @@ export function SectionHeader({ title, children }: { title: string; children?: R
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TARGET_SIZE, marginTop: 4, paddingHorizontal: 4 },
+  header: { minHeight: MIN_TARGET_SIZE, marginTop: 8, marginBottom: -2, paddingHorizontal: 4 },
 });

@@ -13,6 +13,7 @@ export const layout = StyleSheet.create({
   splitRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     flexWrap: 'wrap',
     columnGap: 12,

@@ -55,7 +55,7 @@ export function ArchiveCard({
     <Card style={[styles.card, isSelected && { boxShadow: `inset 0 0 0 2px ${colors.accent}` }]}>
       <View style={styles.titleRow}>
         <Touchable
-          aria-label={archive.name}
+          aria-label={archive.isEncrypted ? `${archive.name}, protected` : archive.name}
           accessibilityHint={describeArchive(archive)}
           aria-selected={isSelected}
           onPress={onPress}
@@ -74,16 +74,19 @@ export function ArchiveCard({
                 {describeArchive(archive)}
               </Text>
             )}
+            {archive.isEncrypted && archive.status === 'ready' && (
+              <View style={layout.tightRow}>
+                <KeyRoundIcon size={13} color={colors.textSecondary} />
+                <Text variant="caption">Protected</Text>
+              </View>
+            )}
           </View>
         </Touchable>
         <ArchiveMenuButton archive={archive} actions={actions} />
       </View>
       {!liveProgress && (
         <View style={[layout.splitRow, styles.statusRow]}>
-          <View style={[layout.wrappingRow, layout.shrink, { rowGap: 4 }]}>
-            <Badge {...getStatusBadge(archive, planStatus === 'active')} />
-            {archive.isEncrypted && archive.status === 'ready' && <ProtectedBadge />}
-          </View>
+          <Badge {...getStatusBadge(archive, planStatus === 'active')} />
           {archive.status === 'ready' && (
             <Button
               label={exportLabel}
@@ -99,10 +102,6 @@ export function ArchiveCard({
       )}
     </Card>
   );
-}
-
-export function ProtectedBadge() {
-  return <Badge label="Protected" tone="accent" icon={KeyRoundIcon} />;
 }
 
 function LiveProgress({ liveProgress }: { liveProgress: JobProgress }) {
@@ -139,6 +138,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, marginBottom: 10, paddingBottom: 6 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 14, paddingRight: 4 },
   summary: { alignItems: 'flex-start', paddingLeft: CARD_PADDING },
-  statusRow: { minHeight: 44, alignContent: 'center', paddingLeft: 62, paddingRight: CARD_PADDING },
+  statusRow: { minHeight: 44, paddingLeft: 62, paddingRight: CARD_PADDING },
   liveProgress: { gap: 12, paddingBottom: 14 },
 });

@@ -5,14 +5,13 @@ import { formatBytes, formatCount } from '@/common/format';
 import { ArchiveGlyph } from '@/ui/ArchiveGlyph';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
-import { CheckIcon } from '@/ui/icons';
+import { CheckIcon, KeyRoundIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { SegmentedBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import type { ColorName } from '@/ui/theme/colors';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
-import { ProtectedBadge } from '../archive/ArchiveCard';
 import { formatDateAndTime } from '../archive/formatArchiveDate';
 
 export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact: boolean }) {
@@ -33,7 +32,7 @@ export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact:
           </Text>
           <View style={[layout.wrappingRow, { rowGap: 4 }]}>
             {isIntact && <Badge label="Checked" tone="success" icon={CheckIcon} />}
-            {archive.isEncrypted && <ProtectedBadge />}
+            {archive.isEncrypted && <Badge label="Protected" tone="accent" icon={KeyRoundIcon} />}
             <Text variant="caption">
               {formatCount(archive.entryCount, 'file')} · {formatDateAndTime(archive.createdAtMs)}
             </Text>

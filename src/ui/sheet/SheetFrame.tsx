@@ -77,9 +77,7 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onDismiss} style={styles.overlay}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-        <Pressable role="button" aria-label="Close sheet" onPress={onDismiss} style={layout.fill} />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
@@ -88,6 +86,12 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
           { paddingTop: insets.top + 16, justifyContent: isWide ? 'center' : 'flex-end' },
         ]}
       >
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <GestureDetector gesture={dragGesture}>
           <Animated.View
             style={[
@@ -120,7 +124,7 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: '#00000094' },
-  placement: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  placement: { flex: 1, alignItems: 'center' },
   panel: { flexShrink: 1, width: '100%', maxWidth: FORM_WIDTH, borderRadius: RADII.sheet },
   dockedPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   handle: { width: 36, height: 5, borderRadius: 3, opacity: 0.35 },
