@@ -10,6 +10,8 @@ import type { NativeZipRequest } from '@/platform/NativeZip';
 import type { NativeScheduler } from './NativeScheduler';
 
 const SLOW_DELETION_MS = 50;
+/** An abandoned compression, copy or resize can each add a file while the directory is deleted. */
+const MAX_DELETION_ATTEMPTS = 4;
 
 interface EngineEnvironment {
   fileSystem: FileSystem;
@@ -130,7 +132,11 @@ export class Workspace {
 
   private async deleteTemporaryFiles(): Promise<void> {
     if (this.directoryCreation === null) return;
-    await Promise.allSettled([this.fileSystem.deleteDirectory(this.directoryUri)]);
+    for (let attempt = 0; attempt < MAX_DELETION_ATTEMPTS; attempt += 1) {
+      const deletion = this.fileSystem.deleteDirectory(this.directoryUri);
+      const [{ status }] = await Promise.allSettled([deletion]);
+      if (status === 'fulfilled') return;
+    }
   }
 
   private async deleteOutputs(): Promise<void> {

@@ -124,9 +124,7 @@ describe.each([
     const manifest = await harness.createManifest();
     let callCount = 0;
     harness.hooks.beforeFileSystemCall = ({ method }) => {
-      // Only the next launch can make up for a failure of the final cleanup.
-      if (method !== 'deleteDirectory' && callCount++ === callIndex)
-        throw new PlatformError(code, method);
+      if (callCount++ === callIndex) throw new PlatformError(code, method);
     };
     const output = await harness
       .buildArchives({ manifest, sizeLimitBytes: 4500 })
