@@ -8,6 +8,10 @@ const USER_MESSAGES = {
     "This archive's file is missing or damaged. Nothing was charged. Build it again.",
   ARCHIVE_FILE_NOT_DELETED:
     "The archive is deleted, but its storage couldn't be freed. That happens when you next open the app.",
+  CREDIT_NOT_RESTORED:
+    "The export failed, and your credit couldn't be put back. The archive stays unlocked, so trying again is free.",
+  RETRY_EXPIRED: 'The app has forgotten the password, to keep it safe. Go back and build again.',
+  STAGING_CHANGED: 'Staging no longer holds the files of this build. Go back and build again.',
   NOT_ENOUGH_STORAGE: 'Not enough storage for this archive',
   NOTHING_TO_BUILD: 'No readable files',
 };

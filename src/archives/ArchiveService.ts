@@ -33,6 +33,10 @@ export class ArchiveService {
     return archive;
   }
 
+  getJobArchives(jobId: string): Archive[] {
+    return this.state.archives.filter((archive) => archive.jobId === jobId);
+  }
+
   readEntries(archiveId: string): Promise<ArchiveEntry[]> {
     return this.dependencies.database.archiveEntries.readItems(archiveId);
   }

@@ -5,9 +5,10 @@ import type { Pickers } from '@/platform/Pickers';
 import { decideExport } from '@/purchases/decideExport';
 import type { EntitlementService } from '@/purchases/EntitlementService';
 import { PurchaseError } from '@/purchases/PurchaseError';
-import { createUniqueName, getNameKey } from '@/zip/manifest/entryNames';
+import { createUniqueName, getNameKey, getPlaceholderTargetName } from '@/zip/manifest/entryNames';
 
 import type { Archive } from './Archive';
+import { ArchiveError } from './ArchiveError';
 import type { ArchiveService } from './ArchiveService';
 import { getArchiveFileName, type ArchiveStorage } from './ArchiveStorage';
 
@@ -47,7 +48,9 @@ export class ExportService {
       const directory = await pickers.pickDirectory();
       if (!directory) return null;
       const children = await fileSystem.listDirectory(directory.uri);
-      const usedKeys = new Set(children.map(({ name }) => getNameKey(name)));
+      const usedKeys = new Set(
+        children.map(({ name }) => getNameKey(getPlaceholderTargetName(name) ?? name)),
+      );
       const fileName = createUniqueName(getArchiveFileName(archive.name), (name) =>
         usedKeys.has(getNameKey(name)),
       );
@@ -95,16 +98,24 @@ export class ExportService {
   }
 
   /** Undoes only what `commitExport` did to `previousArchive`. */
-  private revertExport(previousArchive: Archive): Promise<void> {
+  private async revertExport(previousArchive: Archive): Promise<void> {
     const { archiveService, database } = this.dependencies;
     const { id, unlockedBy, exportedCount } = previousArchive;
-    return database.commitChanges(() => {
-      const changes = [database.archives.prepareUpdate(id, { unlockedBy, exportedCount })];
-      if (unlockedBy === 'none' && archiveService.getArchive(id).unlockedBy === 'credit') {
-        const credits = database.entitlement.getFields().credits + 1;
-        changes.push(database.entitlement.prepareUpdate({ credits }));
-      }
-      return changes;
-    });
+    const isCreditSpent =
+      unlockedBy === 'none' && archiveService.getArchive(id).unlockedBy === 'credit';
+    try {
+      await database.commitChanges(() => {
+        const changes = [database.archives.prepareUpdate(id, { unlockedBy, exportedCount })];
+        if (isCreditSpent) {
+          const credits = database.entitlement.getFields().credits + 1;
+          changes.push(database.entitlement.prepareUpdate({ credits }));
+        }
+        return changes;
+      });
+    } catch (error) {
+      // Without a charge, the export's own error is the one that the user needs.
+      if (!isCreditSpent) return;
+      throw new ArchiveError('CREDIT_NOT_RESTORED', `Cannot revert the export of ${id}`, error);
+    }
   }
 }

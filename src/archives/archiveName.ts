@@ -3,6 +3,9 @@ import { getNameKey } from '@/zip/manifest/entryNames';
 import type { Archive } from './Archive';
 
 const MAX_NAME_LENGTH = 100;
+/** Spaces, and the zero-width and direction marks that pasted text carries unseen. */
+const OUTER_BLANKS =
+  /^[\s\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]+|[\s\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]+$/g;
 
 /** Returns the typed name without forbidden characters, outer spaces or a ".zip" ending. */
 export function sanitizeBaseName(typedName: string): string {
@@ -10,9 +13,8 @@ export function sanitizeBaseName(typedName: string): string {
     .normalize('NFC')
     .replace(/[\t\r\n]+/g, ' ')
     .replace(/[/\\:*?"<>|\p{Cc}\p{Cs}]/gu, '')
-    .trim()
-    .replace(/(\.zip)+$/i, '')
-    .trim();
+    .replace(OUTER_BLANKS, '')
+    .replace(/(\s*\.zip)+$/i, '');
 }
 
 /** Returns the user's message for an unusable `typedName`, or null. */

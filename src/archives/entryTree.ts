@@ -1,4 +1,5 @@
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { getNameKey } from '@/zip/manifest/entryNames';
 
 import type { ArchiveEntry } from './Archive';
 
@@ -6,6 +7,8 @@ import type { ArchiveEntry } from './Archive';
 export interface EntryNode {
   readonly path: string;
   readonly name: string;
+  /** Computed once, because a rename is checked against every sibling at each keystroke. */
+  readonly nameKey: string;
   readonly depth: number;
   readonly isDirectory: boolean;
   readonly parent: EntryNode | null;
@@ -62,14 +65,17 @@ export function findNode(root: EntryNode, path: string): EntryNode | undefined {
   return node;
 }
 
-function getParentPath(path: string): string {
+/** Returns "" for a path at the top level. */
+export function getParentPath(path: string): string {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }
 
 function createNode(path: string, parent: EntryNode | null, isDirectory: boolean): EntryNode {
+  const name = path.slice(path.lastIndexOf('/') + 1);
   const node: EntryNode = {
     path,
-    name: path.slice(path.lastIndexOf('/') + 1),
+    name,
+    nameKey: getNameKey(name),
     depth: parent ? parent.depth + 1 : -1,
     isDirectory,
     parent,

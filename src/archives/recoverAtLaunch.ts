@@ -3,6 +3,7 @@ import type { AppDatabase } from '@/database/openDatabase';
 import type { FileSystem } from '@/platform/FileSystem';
 
 import type { ArchiveStorage } from './ArchiveStorage';
+import { markUnfinished } from './markUnfinished';
 
 const INTERRUPTED_MESSAGE = 'The app was closed during the build';
 
@@ -18,17 +19,13 @@ export async function recoverAtLaunch(dependencies: Dependencies): Promise<void>
   const { archiveStorage, database, fileSystem, temporaryDirectoryUri } = dependencies;
   const archives = database.archives.getRows();
 
-  // Files go first: on a full disk, the commit below needs the space.
+  // Files go first: on a full disk, the commits below need the space.
   for (const uri of [temporaryDirectoryUri, ...fileSystem.libraryCacheDirectoryUris]) {
     await ignoreFailure(fileSystem.deleteDirectory(uri));
   }
   await ignoreFailure(archiveStorage.deleteOrphanedFiles(archives.map(({ filePath }) => filePath)));
 
-  await database.commitChanges(() =>
-    archives
-      .filter(({ status }) => status === 'building')
-      .map(({ id }) =>
-        database.archives.prepareUpdate(id, { status: 'failed', error: INTERRUPTED_MESSAGE }),
-      ),
-  );
+  for (const { id, status } of archives) {
+    if (status === 'building') await markUnfinished(database, id, INTERRUPTED_MESSAGE);
+  }
 }

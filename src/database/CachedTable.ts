@@ -34,7 +34,7 @@ export class CachedTable<M extends Model> {
         if (type === 'destroyed') this.cache.delete(record.id);
         else this.cacheRecord(record);
       }
-      for (const listener of this.listeners) listener(this.getRows());
+      this.notifyListeners();
     });
   }
 
@@ -52,12 +52,19 @@ export class CachedTable<M extends Model> {
     listener(this.getRows());
   }
 
+  /** Changes the row in memory only, until its record's next commit or the next launch. */
+  overrideRow(id: string, fields: Partial<Fields<M>>): void {
+    const entry = this.getCacheEntry(id);
+    entry.row = { ...entry.row, ...fields };
+    this.notifyListeners();
+  }
+
   prepareInsert(row: Row<M>): Change {
     return createInsertChange(this.collection, row);
   }
 
   prepareUpdate(id: string, fields: Partial<Fields<M>>): Change {
-    return createUpdateChange(this.getRecord(id), fields);
+    return createUpdateChange(this.getCacheEntry(id).record, fields);
   }
 
   prepareUpsert(id: string, fields: Fields<M>): Change {
@@ -67,13 +74,17 @@ export class CachedTable<M extends Model> {
   }
 
   prepareDelete(id: string): Change {
-    return createDeleteChange(this.getRecord(id));
+    return createDeleteChange(this.getCacheEntry(id).record);
   }
 
-  private getRecord(id: string): M {
+  private getCacheEntry(id: string) {
     const cached = this.cache.get(id);
     if (!cached) throw new RangeError(`Table ${this.collection.table} has no row with id ${id}`);
-    return cached.record;
+    return cached;
+  }
+
+  private notifyListeners(): void {
+    for (const listener of this.listeners) listener(this.getRows());
   }
 
   private cacheRecord(record: M): void {

@@ -45,6 +45,11 @@ export class PagedTable<Item> {
     return (await this.fetchPages(archiveIds)).map(createDeleteChange);
   }
 
+  async prepareReplace(archiveId: string, items: readonly Item[]): Promise<Change[]> {
+    const deletions = await this.prepareDelete([archiveId]);
+    return deletions.concat(await this.prepareInsert(archiveId, items));
+  }
+
   private async fetchPages(archiveIds: string[]): Promise<PageModel[]> {
     try {
       return await this.collection

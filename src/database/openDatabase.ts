@@ -1,4 +1,5 @@
 import { Database, type Model } from '@nozbe/watermelondb';
+import pLimit from 'p-limit';
 
 import type { Cryptography } from '@/platform/Cryptography';
 import type { PlatformAdapters } from '@/platform/PlatformAdapters';
@@ -21,7 +22,7 @@ import { schema } from './schema';
 import { SingleRowTable } from './SingleRowTable';
 import { StoredValue } from './StoredValue';
 
-const MODEL_CLASSES = [
+export const MODEL_CLASSES = [
   ArchiveModel,
   ArchiveEntryPageModel,
   ArchiveWarningPageModel,
@@ -54,6 +55,8 @@ async function loadTables(database: Database, cryptography: Cryptography) {
   const loadTable = <M extends Model>(name: string) => CachedTable.load(database.get<M>(name));
   const getPagedTable = <Item>(name: string) =>
     new PagedTable<Item>(database.get<PageModel>(name), cryptography);
+  // WatermelonDB's own queue advances on a timer, and Android pauses timers in the background.
+  const runExclusively = pLimit(1);
 
   return {
     archives: await loadTable<ArchiveModel>(ArchiveModel.table),
@@ -84,6 +87,8 @@ async function loadTables(database: Database, cryptography: Cryptography) {
      * rows that `prepareChanges` reads are the rows that its changes replace.
      */
     commitChanges: (prepareChanges: () => Change[] | Promise<Change[]>): Promise<void> =>
-      database.write(async () => commitBatch(database, await prepareChanges())),
+      runExclusively(() =>
+        database.write(async () => commitBatch(database, await prepareChanges())),
+      ),
   };
 }

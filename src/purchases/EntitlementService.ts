@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 import { proxy } from 'valtio/vanilla';
 
+import { createSingleFlight } from '@/common/createSingleFlight';
 import { ignoreFailure } from '@/common/ignoreFailure';
 import type { AppDatabase } from '@/database/openDatabase';
 import type { Cryptography } from '@/platform/Cryptography';
@@ -14,6 +15,8 @@ const STORE_TIMEOUT_MS = 10_000;
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
 export type EntitlementState = Entitlement & { readonly planStatus: PlanStatus };
+
+type PurchaseOutcome = 'granted' | 'pending' | 'cancelled';
 
 interface Dependencies {
   cryptography: Cryptography;
@@ -29,6 +32,9 @@ export class EntitlementService {
   private readonly store: PurchaseService;
   private readonly ledger: PurchaseLedger;
   private readonly unsubscribeFromStore: () => void;
+  private readonly runSingleFlight = createSingleFlight<PurchaseOutcome>();
+  /** Granted purchases whose `finish` call has not succeeded. */
+  private readonly unfinishedPurchases = new Map<ProductId, Purchase>();
   private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor({ cryptography, database, purchaseService }: Dependencies) {
@@ -54,26 +60,26 @@ export class EntitlementService {
 
   assertActivePlan(): void {
     const { planStatus } = this.getEntitlement();
-    if (planStatus !== 'active') {
-      throw new PurchaseError('PLAN_REQUIRED', `Expected planStatus active, got ${planStatus}`);
-    }
+    if (planStatus === 'active') return;
+    const code = planStatus === 'verificationRequired' ? 'PLAN_NOT_VERIFIED' : 'PLAN_REQUIRED';
+    throw new PurchaseError(code, `Expected planStatus active, got ${planStatus}`);
   }
 
   getProducts(): Promise<Product[]> {
     return awaitStoreCall(this.store.getProducts());
   }
 
-  /** A purchase that completes after the timeout arrives through `onPurchaseUpdated`. */
-  async buyProduct(productId: ProductId): Promise<'granted' | 'pending' | 'cancelled'> {
-    const purchase = await awaitStoreCall(this.store.purchase(productId));
-    if (!purchase) return 'cancelled';
-    await this.processPurchase(purchase);
-    return purchase.purchaseState === 'PURCHASED' ? 'granted' : 'pending';
+  /**
+   * Overlapping calls for one product buy it once. A purchase that completes after the timeout
+   * arrives through `onPurchaseUpdated`.
+   */
+  buyProduct(productId: ProductId): Promise<PurchaseOutcome> {
+    return this.runSingleFlight(productId, () => this.requestPurchase(productId));
   }
 
   /** Verifies the plan and grants unfinished purchases. */
   async restorePurchases(): Promise<void> {
-    const requestRevision = this.ledger.planRevision;
+    const requestRevision = this.ledger.createRevision();
     const ownedPurchases = await awaitStoreCall(this.store.getOwnedPurchases());
     await this.ledger.recordOwnership(ownedPurchases, requestRevision);
     for (const purchase of ownedPurchases) await this.processPurchase(purchase);
@@ -88,6 +94,17 @@ export class EntitlementService {
   dispose(): void {
     this.unsubscribeFromStore();
     clearTimeout(this.deadlineTimer);
+  }
+
+  private async requestPurchase(productId: ProductId): Promise<PurchaseOutcome> {
+    // The store does not sell a credit while the previous one is unfinished.
+    const unfinishedPurchase = this.unfinishedPurchases.get(productId);
+    if (unfinishedPurchase) await ignoreFailure(this.finishPurchase(unfinishedPurchase));
+
+    const purchase = await awaitStoreCall(this.store.purchase(productId));
+    if (!purchase) return 'cancelled';
+    await this.handleStoreUpdate(purchase);
+    return purchase.purchaseState === 'PURCHASED' ? 'granted' : 'pending';
   }
 
   private async handleStoreUpdate(purchase: Purchase): Promise<void> {
@@ -105,9 +122,13 @@ export class EntitlementService {
       throw new PurchaseError('GRANT_NOT_SAVED', `Cannot record ${purchase.productId}`, error);
     }
     // The store delivers an unfinished purchase again, and its token then grants nothing more.
-    if (isPaid && !purchase.acknowledged) {
-      await ignoreFailure(awaitStoreCall(this.store.finish(purchase)));
-    }
+    if (isPaid && !purchase.acknowledged) await ignoreFailure(this.finishPurchase(purchase));
+  }
+
+  private async finishPurchase(purchase: Purchase): Promise<void> {
+    this.unfinishedPurchases.set(purchase.productId, purchase);
+    await awaitStoreCall(this.store.finish(purchase));
+    this.unfinishedPurchases.delete(purchase.productId);
   }
 
   private updateState(): void {

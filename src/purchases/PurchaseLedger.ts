@@ -12,13 +12,20 @@ const STATE_ORDER = [undefined, 'pending', 'granted', 'refunded'];
 
 /** Turns the store's purchases into purchase records and the stored entitlement. */
 export class PurchaseLedger {
-  /** Increases with each plan grant, so that an older ownership answer cannot undo one. */
-  planRevision = 0;
+  private latestRevision = 0;
+  /** The revision of the grant or the ownership answer that the stored plan reflects. */
+  private planRevision = 0;
 
   constructor(
     private readonly database: AppDatabase,
     private readonly cryptography: Cryptography,
   ) {}
+
+  /** Orders ownership requests and plan grants, so that an older answer undoes nothing newer. */
+  createRevision(): number {
+    this.latestRevision += 1;
+    return this.latestRevision;
+  }
 
   /** Records the token and its effect in one batch. */
   recordPurchase(purchase: Purchase): Promise<void> {
@@ -48,13 +55,14 @@ export class PurchaseLedger {
   }
 
   /**
-   * Sets the plan to what the store says is owned: the only way in which a plan is renewed or
-   * removed. `requestRevision` is the value of `planRevision` when the store was asked.
+   * Sets the plan to what the store says is owned: the only way in which a plan is shortened or
+   * removed. `requestRevision` was created when the store was asked.
    */
   recordOwnership(ownedPurchases: Purchase[], requestRevision: number): Promise<void> {
     const { entitlement, purchaseRecords } = this.database;
     return this.database.commitChanges(() => {
-      if (requestRevision !== this.planRevision) return [];
+      if (requestRevision < this.planRevision) return [];
+      this.planRevision = requestRevision;
       const paidPurchases = ownedPurchases.filter((owned) => owned.purchaseState === 'PURCHASED');
       const plan = derivePlan(entitlement.getFields(), paidPurchases, Date.now());
       const refundedRecords = purchaseRecords
@@ -78,11 +86,14 @@ export class PurchaseLedger {
   }
 
   private preparePlanGrant(purchase: Purchase): Change {
-    this.planRevision += 1;
+    this.planRevision = this.createRevision();
     const current = this.database.entitlement.getFields();
-    const isDowngrade = current.plan === 'lifetime' && purchase.productId === 'unlimited_weekly';
-    const plan = isDowngrade ? {} : derivePlan(current, [purchase], Date.now());
-    return this.database.entitlement.prepareUpdate(plan);
+    const granted = derivePlan(current, [purchase], Date.now());
+    // A late delivery of an earlier week, or any week beside the lifetime plan, ends sooner.
+    const isShorter =
+      current.plan !== 'none' &&
+      (granted.planExpiresAtMs ?? Infinity) < (current.planExpiresAtMs ?? Infinity);
+    return this.database.entitlement.prepareUpdate(isShorter ? {} : granted);
   }
 }
 

@@ -17,7 +17,9 @@ export const BUILT_IN_PRESETS = [
 
 export const PATTERN_TOKENS = ['{date}', '{time}', '{count}', '{first}'];
 
-const TOKEN_PATTERN = /\{[^{}]*\}/g;
+// Chinese and Japanese keyboards type full-width braces.
+const TOKEN_PATTERN = /[{｛][^{}｛｝]*[}｝]/g;
+const BRACE_PATTERN = /[{}｛｝]/;
 
 export interface PatternValues {
   nowMs: number;
@@ -43,9 +45,11 @@ export function validatePattern(pattern: string): string | null {
   const unknownToken = pattern
     .match(TOKEN_PATTERN)
     ?.find((token) => !PATTERN_TOKENS.includes(normalizeToken(token)));
-  return unknownToken ? `${unknownToken} isn't known. Use ${PATTERN_TOKENS.join(', ')}.` : null;
+  if (unknownToken) return `${unknownToken} isn't known. Use ${PATTERN_TOKENS.join(', ')}.`;
+  const hasUnpairedBrace = BRACE_PATTERN.test(pattern.replace(TOKEN_PATTERN, ''));
+  return hasUnpairedBrace ? 'A bracket is missing. Use both, as in {date}.' : null;
 }
 
 function normalizeToken(token: string): string {
-  return token.toLowerCase().replace(/\s/g, '');
+  return token.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }

@@ -26,13 +26,14 @@ export type ParsedExtensions =
 export function parseExtensions(text: string): ParsedExtensions {
   const tokens = text
     .normalize('NFKC')
-    .split(/[\s,;、]+/)
+    .replace(/。/g, '.')
+    .split(/[\s,;、،؛]+/)
     .filter(Boolean);
   const extensions: string[] = [];
   for (const token of tokens) {
     // Phone keyboards end a word with a full stop after a double space.
     const extension = token.toLowerCase().replace(/^[*.]+|\.+$/g, '');
-    if (extension === '' || /[/\\:*?"“”<>|]/.test(extension)) {
+    if (extension === '' || /[/\\:*?"“”'‘’<>|]/.test(extension)) {
       return { isValid: false, userMessage: `“${token}” isn't a file type. Try jpg or tar.gz.` };
     }
     extensions.push(extension);

@@ -33,7 +33,8 @@ export async function createServices(adapters: Adapters) {
   const resources = { ...adapters, archiveStorage, database, temporaryDirectoryUri, zipEngine };
 
   await recoverAtLaunch(resources);
-  const savedItems = (await database.stagingSnapshot.readValue()) ?? [];
+  // Android cannot read a row over 2 MB. An empty Staging is better than an app that cannot start.
+  const savedItems = (await database.stagingSnapshot.readValue().catch(() => undefined)) ?? [];
 
   const entitlementService = new EntitlementService(resources);
   const baseServices = {

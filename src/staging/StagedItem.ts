@@ -1,6 +1,6 @@
 import { getFileCategory, type FileCategory } from '@/common/fileCategory';
 import type { SavedStagedItem } from '@/database/jsonFormats';
-import type { SourceNode } from '@/zip/sources/SourceNode';
+import type { SourceFile, SourceNode } from '@/zip/sources/SourceNode';
 
 /** One row of Staging: what is saved, and what the last scan found. */
 export interface StagedItem extends SavedStagedItem {
@@ -36,13 +36,13 @@ export function getItemReference(item: StagedItem): SourceReference {
   return { itemId: item.id, uri: item.source.uri };
 }
 
-/** Items with equal keys are one selection made twice. Names and sizes never identify an item. */
-export function getIdentityKey({ assetId, originalUri, id }: SavedStagedItem): string {
-  return assetId ?? originalUri ?? id;
-}
-
 export function isItemReadable({ source }: StagedItem): boolean {
   return source.kind === 'file' || source.kind === 'directory';
+}
+
+export function visitFiles(node: SourceNode, visitFile: (file: SourceFile) => void): void {
+  if (node.kind === 'file') visitFile(node);
+  if (node.kind === 'directory') node.children.forEach((child) => visitFiles(child, visitFile));
 }
 
 function markRemovedFiles(node: SourceNode, removedUris: Set<string>): SourceNode {
@@ -53,12 +53,9 @@ function markRemovedFiles(node: SourceNode, removedUris: Set<string>): SourceNod
 
 function measureSource(source: SourceNode): { sizeBytes: number; fileCount: number } {
   const totals = { sizeBytes: 0, fileCount: 0 };
-  const addNode = (node: SourceNode) => {
-    if (node.kind === 'directory') node.children.forEach(addNode);
-    if (node.kind !== 'file') return;
-    totals.sizeBytes += node.sizeBytes;
+  visitFiles(source, ({ sizeBytes }) => {
+    totals.sizeBytes += sizeBytes;
     totals.fileCount += 1;
-  };
-  addNode(source);
+  });
   return totals;
 }

@@ -9,19 +9,13 @@ import type { AppDatabase } from '@/database/openDatabase';
 import type { Cryptography } from '@/platform/Cryptography';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { PickedDirectory, PickedFile } from '@/platform/Pickers';
-import { scanDirectory } from '@/zip/sources/scanDirectory';
 import type { SourceNode } from '@/zip/sources/SourceNode';
 
 import { assertWithinStagingLimits } from './assertWithinStagingLimits';
 import { CopyStore } from './CopyStore';
-import { scanItem } from './scanItem';
-import {
-  createStagedItem,
-  getIdentityKey,
-  toSavedItem,
-  type SourceReference,
-  type StagedItem,
-} from './StagedItem';
+import { ItemLoader } from './ItemLoader';
+import { mergeItems } from './mergeItems';
+import { toSavedItem, type SourceReference, type StagedItem } from './StagedItem';
 import { subtractSources } from './subtractSources';
 
 interface StagingState {
@@ -61,28 +55,20 @@ export class StagingService {
   });
 
   private readonly copyStore: CopyStore;
+  private readonly itemLoader: ItemLoader;
   private readonly runExclusively = pLimit(1);
   private releaseStagedCopies = () => Promise.resolve();
 
   constructor(private readonly dependencies: Dependencies) {
     this.copyStore = new CopyStore(dependencies.fileSystem);
+    this.itemLoader = new ItemLoader(dependencies, this.copyStore);
   }
 
   /** Runs once at launch, with the saved snapshot. Never rejects. */
   restoreItems(savedItems: readonly SavedStagedItem[]): Promise<void> {
     return this.runExclusively(async () => {
       await ignoreFailure(this.copyStore.deleteOrphanedCopies(savedItems));
-      const items: StagedItem[] = [];
-      for (const savedItem of savedItems) {
-        if (isTimeSliceExpired()) await yieldToEventLoop();
-        const uri = this.copyStore.getSourceUri(savedItem);
-        // The scan rejects for a directory that has grown past a limit since it was staged.
-        const item = await scanItem(this.dependencies.fileSystem, savedItem, uri).catch(() =>
-          createStagedItem(savedItem, { kind: 'unreadable', uri, name: savedItem.displayName }),
-        );
-        items.push(item);
-      }
-      await this.publishItems(items);
+      await this.publishItems(await this.itemLoader.restoreItems(savedItems));
       this.state.itemsAtLastAddition = this.state.items;
       this.state.isRestoring = false;
     });
@@ -94,7 +80,7 @@ export class StagingService {
     const copies: { pickedUri: string; item: StagedItem }[] = [];
     for (const file of files) {
       if (isTimeSliceExpired()) await yieldToEventLoop();
-      const item = this.createFileItem(file, sourceType);
+      const item = this.itemLoader.createFileItem(file, sourceType);
       items.push(item);
       if (file.isAppCopy) copies.push({ pickedUri: file.uri, item });
     }
@@ -113,17 +99,7 @@ export class StagingService {
 
   /** Resolves to the number of new rows: 0 when the directory was already staged. */
   async addDirectory(directory: PickedDirectory, signal?: AbortSignal): Promise<number> {
-    const source = await scanDirectory(this.dependencies.fileSystem, directory, signal);
-    const savedItem: SavedStagedItem = {
-      id: this.dependencies.cryptography.createUuid(),
-      sourceType: 'directory',
-      displayName: directory.name,
-      originalUri: directory.uri,
-      assetId: null,
-      modifiedAtMs: null,
-      removedUris: [],
-    };
-    return this.addItems([createStagedItem(savedItem, source)]);
+    return this.addItems([await this.itemLoader.createDirectoryItem(directory, signal)]);
   }
 
   /** Only the latest removal should be undone: Undo restores the list as it was before it. */
@@ -137,7 +113,8 @@ export class StagingService {
         await releaseCopies();
         throw error;
       }
-      const restoreItems = () => this.saveMergedItems(previousItems, this.state.items, 'first');
+      const restoreItems = () =>
+        this.saveAddition(mergeItems(previousItems, this.state.items, previousItems));
       return {
         undoRemoval: () => this.runExclusively(restoreItems).finally(releaseCopies),
         // Queued, so that it cannot delete the copies of an Undo that is still waiting its turn.
@@ -148,59 +125,23 @@ export class StagingService {
 
   leaseSources(): SourceLease {
     const { items } = this.state;
-    const { fileSystem } = this.dependencies;
     return {
       sources: items.map(({ source }) => source),
       releaseSources: once(this.copyStore.retainCopies(items)),
-      rescanSources: async (signal) => {
-        const sources: SourceNode[] = [];
-        for (const item of items) {
-          const isDirectory = item.sourceType === 'directory';
-          const { source } = isDirectory
-            ? await scanItem(fileSystem, item, item.source.uri, signal)
-            : item;
-          sources.push(source);
-        }
-        return sources;
-      },
+      rescanSources: (signal) => this.itemLoader.rescanSources(items, signal),
     };
-  }
-
-  private createFileItem(file: PickedFile, sourceType: SavedStagedItem['sourceType']): StagedItem {
-    const { name, sizeBytes, modifiedAtMs } = file;
-    const savedItem: SavedStagedItem = {
-      id: this.dependencies.cryptography.createUuid(),
-      sourceType,
-      displayName: name,
-      originalUri: file.isAppCopy ? null : file.uri,
-      assetId: file.assetId,
-      modifiedAtMs,
-      removedUris: [],
-    };
-    const uri = this.copyStore.getSourceUri(savedItem);
-    return createStagedItem(savedItem, { kind: 'file', uri, name, sizeBytes, modifiedAtMs });
   }
 
   /** An item that is already staged is replaced, which also makes an unreadable row readable. */
   private addItems(newItems: StagedItem[]): Promise<number> {
     return this.runExclusively(async () => {
       const previousCount = this.state.items.length;
-      await this.saveMergedItems(this.state.items, newItems, 'second');
+      await this.saveAddition(mergeItems(this.state.items, newItems));
       return this.state.items.length - previousCount;
     });
   }
 
-  private async saveMergedItems(
-    firstItems: readonly StagedItem[],
-    secondItems: readonly StagedItem[],
-    precedence: 'first' | 'second',
-  ): Promise<void> {
-    const itemsByKey = new Map(firstItems.map((item) => [getIdentityKey(item), item]));
-    for (const item of secondItems) {
-      const key = getIdentityKey(item);
-      if (precedence === 'second' || !itemsByKey.has(key)) itemsByKey.set(key, item);
-    }
-    const items = [...itemsByKey.values()];
+  private async saveAddition(items: readonly StagedItem[]): Promise<void> {
     assertWithinStagingLimits(items);
     await this.saveItems(items);
     this.state.itemsAtLastAddition = this.state.items;

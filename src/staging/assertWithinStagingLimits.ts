@@ -1,9 +1,9 @@
 import { AppError } from '@/common/AppError';
 import { formatInteger } from '@/common/format';
 import { assertWithinSizeLimits } from '@/zip/limits';
-import type { SourceFile, SourceNode } from '@/zip/sources/SourceNode';
+import type { SourceFile } from '@/zip/sources/SourceNode';
 
-import type { StagedItem } from './StagedItem';
+import { visitFiles, type StagedItem } from './StagedItem';
 
 const MAX_ITEM_COUNT = 2000;
 
@@ -15,10 +15,7 @@ export function assertWithinStagingLimits(items: readonly StagedItem[]): void {
       userMessage: `You can stage up to ${formatInteger(MAX_ITEM_COUNT)} items. To zip more files, add the folder that holds them.`,
     });
   }
-  assertWithinSizeLimits(items.flatMap(({ source }) => listFiles(source)));
-}
-
-function listFiles(node: SourceNode): SourceFile[] {
-  if (node.kind === 'directory') return node.children.flatMap(listFiles);
-  return node.kind === 'file' ? [node] : [];
+  const files: SourceFile[] = [];
+  for (const { source } of items) visitFiles(source, (file) => files.push(file));
+  assertWithinSizeLimits(files);
 }

@@ -80,13 +80,6 @@ export class BuildRecords {
     }
   }
 
-  /** `errorMessage` is null for a cancelled build. */
-  markUnfinished(jobId: string, errorMessage: string | null): Promise<void> {
-    const { archives, commitChanges } = this.dependencies.database;
-    const status = errorMessage === null ? 'cancelled' : 'failed';
-    return commitChanges(() => [archives.prepareUpdate(jobId, { status, error: errorMessage })]);
-  }
-
   private async prepareReadyRecord(record: Archive, archive: UnpublishedArchive) {
     const { cryptography, database } = this.dependencies;
     const { id: jobId, ...fields } = record;

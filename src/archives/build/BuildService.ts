@@ -1,67 +1,43 @@
-import { sumBy } from 'remeda';
-import { proxy, ref, subscribe } from 'valtio/vanilla';
+import { proxy, ref } from 'valtio/vanilla';
 
 import { getUserMessage } from '@/common/AppError';
 import { assertValidInput } from '@/common/assertValidInput';
+import { createSingleFlight } from '@/common/createSingleFlight';
 import { ignoreFailure } from '@/common/ignoreFailure';
-import { joinUri } from '@/common/uri';
 import type { RuleService } from '@/rules/RuleService';
-import type { SourceLease, StagingService } from '@/staging/StagingService';
-import { getRequiredSpaceBytes } from '@/zip/getRequiredSpaceBytes';
-import type { ZipEngine } from '@/zip/ZipEngine';
+import type { StagingService } from '@/staging/StagingService';
 import { OversizedFilesError } from '@/zip/ZipError';
 
-import { ArchiveError } from '../ArchiveError';
 import { validateArchiveName } from '../archiveName';
-import type { ArchiveService } from '../ArchiveService';
-import { assertFreeSpace } from '../assertFreeSpace';
+import { markUnfinished } from '../markUnfinished';
 import { announceBuildResult, type AnnouncementDependencies } from './announceBuildResult';
 import { createQueuedJob, type BuildJob, type BuildSettings } from './BuildJob';
-import { BuildQueue } from './BuildQueue';
-import { BuildRecords, type BuildRecordsDependencies } from './BuildRecords';
-import { createBuildPlan, type PlanOptions } from './createBuildPlan';
-import { createProgressReporter } from './createProgressReporter';
+import { BuildRecords } from './BuildRecords';
+import { BuildRunner, type BuildRunnerDependencies, type BuildTask } from './BuildRunner';
+import { createBuildPlan } from './createBuildPlan';
+import { RetrySettings } from './RetrySettings';
 import { validatePassword } from './validatePassword';
-import { writeArchives } from './writeArchives';
 
-const FREE_CONCURRENCY = 1;
-const UNLIMITED_CONCURRENCY = 2;
-
-interface Dependencies extends AnnouncementDependencies, BuildRecordsDependencies {
-  archiveService: ArchiveService;
+interface Dependencies extends AnnouncementDependencies, BuildRunnerDependencies {
   ruleService: RuleService;
   stagingService: StagingService;
-  temporaryDirectoryUri: string;
-  zipEngine: ZipEngine;
 }
 
-interface JobContext {
-  jobId: string;
-  job: BuildJob;
-  settings: BuildSettings;
-  planOptions: PlanOptions;
-  sourceLease: SourceLease;
-  signal: AbortSignal;
-}
-
-/** Runs builds of the staged items. A job's id is the id of its first archive. */
+/** Starts, tracks and cancels builds of the staged items. A job's id is its first archive's id. */
 export class BuildService {
   private readonly jobs = new Map<string, BuildJob>();
   private readonly activeJobs = new Map<
     string,
     { controller: AbortController; completion: Promise<void> }
   >();
-  private readonly failedSettings = new Map<string, BuildSettings>();
-  private readonly queue: BuildQueue;
+  private readonly retrySettings = new RetrySettings();
+  private readonly runSingleFlight = createSingleFlight<string>();
   private readonly records: BuildRecords;
+  private readonly runner: BuildRunner;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { entitlementService } = dependencies;
     this.records = new BuildRecords(dependencies);
-    this.queue = new BuildQueue(() =>
-      entitlementService.hasActivePlan() ? UNLIMITED_CONCURRENCY : FREE_CONCURRENCY,
-    );
-    subscribe(entitlementService.state, () => this.queue.startWaitingTasks());
+    this.runner = new BuildRunner(dependencies, this.records);
   }
 
   /** Returns the job as a valtio proxy, or undefined unless this process started it. */
@@ -69,46 +45,23 @@ export class BuildService {
     return this.jobs.get(jobId);
   }
 
-  /** Checks the settings, limits and free space, then queues the build and resolves to its id. */
-  async startBuild(settings: BuildSettings): Promise<string> {
-    const { cryptography, ruleService, stagingService } = this.dependencies;
-    const { password } = settings.compression;
-    assertValidInput('name', validateArchiveName(settings.name));
-    if (password !== null) assertValidInput('password', validatePassword(password));
-    const rule = settings.ruleId === null ? null : ruleService.getUsableRule(settings.ruleId);
-
-    const jobId = cryptography.createUuid();
-    const planOptions = { skipHidden: settings.skipHidden, rule };
-    const sourceLease = stagingService.leaseSources();
-    try {
-      const plan = await this.createCheckedPlan(sourceLease.sources, planOptions, settings);
-      await this.records.insertJobRecord(jobId, settings, plan);
-
-      const job = proxy(createQueuedJob(plan));
-      const controller = new AbortController();
-      const { signal } = controller;
-      this.jobs.set(jobId, job);
-      const completion = this.runJob({ jobId, job, settings, planOptions, sourceLease, signal });
-      this.activeJobs.set(jobId, { controller, completion });
-      return jobId;
-    } catch (error) {
-      await sourceLease.releaseSources();
-      throw error;
-    }
+  /**
+   * Checks the settings, limits and free space, then queues the build and resolves to its id.
+   * Overlapping calls with one name start one job.
+   */
+  startBuild(settings: BuildSettings): Promise<string> {
+    return this.runSingleFlight(settings.name, () => this.createJob(settings));
   }
 
   /** Starts a job with a failed job's settings, leaving out the files that did not fit. */
   async retryBuild(jobId: string): Promise<string> {
-    const settings = this.failedSettings.get(jobId);
-    if (!settings) throw new ArchiveError('ARCHIVE_NOT_FOUND', `No failed job has id ${jobId}`);
-    const oversizedUris = this.jobs.get(jobId)?.oversizedFiles.map(({ source }) => source.uri);
-    const skippableUris = settings.skippableUris.concat(oversizedUris ?? []);
-    const newJobId = await this.startBuild({ ...settings, skippableUris });
-    this.failedSettings.delete(jobId);
+    const stagedUris = this.dependencies.stagingService.state.items.map(({ source }) => source.uri);
+    const newJobId = await this.startBuild(this.retrySettings.getSettings(jobId, stagedUris));
+    this.retrySettings.deleteSettings(jobId);
     return newJobId;
   }
 
-  /** Resolves once the job's files are deleted and its record is marked cancelled. */
+  /** Resolves once the job has ended: cancelled, or ready if its commit had already begun. */
   async cancelBuild(jobId: string): Promise<void> {
     this.activeJobs.get(jobId)?.controller.abort();
     await this.waitForJob(jobId);
@@ -121,80 +74,77 @@ export class BuildService {
   /** Cancels whichever of the archives are still building, then deletes them all. */
   async cancelAndDeleteArchives(archiveIds: string[]): Promise<void> {
     const { archiveService } = this.dependencies;
+    const jobIds = archiveIds.filter((id) => archiveService.getArchive(id).status === 'building');
     await Promise.all(archiveIds.map((id) => this.cancelBuild(id)));
-    for (const id of archiveIds) {
-      // The status is still `building` when the database failed as the job ended.
-      const { status } = archiveService.getArchive(id);
-      if (status === 'building') await this.records.markUnfinished(id, null);
-    }
-    await archiveService.deleteArchives(archiveIds);
+    // A job that was already committing has replaced its one record with all of its archives.
+    const jobArchives = jobIds.flatMap((jobId) => archiveService.getJobArchives(jobId));
+    const allIds = new Set([...archiveIds, ...jobArchives.map(({ id }) => id)]);
+    await archiveService.deleteArchives([...allIds]);
+    for (const id of allIds) this.retrySettings.deleteSettings(id);
   }
 
-  private async createCheckedPlan(
-    sources: SourceLease['sources'],
-    planOptions: PlanOptions,
-    { compression }: BuildSettings,
-  ) {
-    const plan = await createBuildPlan(sources, planOptions);
-    if (plan.groups.length === 0) {
-      throw new ArchiveError('NOTHING_TO_BUILD', `No entry remains of ${sources.length} sources`);
+  dispose(): void {
+    this.retrySettings.dispose();
+  }
+
+  private async createJob(settings: BuildSettings): Promise<string> {
+    const { cryptography, ruleService, stagingService } = this.dependencies;
+    const { password } = settings.compression;
+    assertValidInput('name', validateArchiveName(settings.name));
+    if (password !== null) assertValidInput('password', validatePassword(password));
+    const rule = settings.ruleId === null ? null : ruleService.getUsableRule(settings.ruleId);
+
+    const jobId = cryptography.createUuid();
+    const planOptions = { skipHidden: settings.skipHidden, rule };
+    const sourceLease = stagingService.leaseSources();
+    try {
+      const plan = await createBuildPlan(sourceLease.sources, planOptions);
+      await this.runner.assertBuildable(plan, settings.compression);
+      await this.records.insertJobRecord(jobId, settings, plan);
+
+      const job = proxy(createQueuedJob(plan));
+      const controller = new AbortController();
+      const { signal } = controller;
+      const task = { jobId, progress: job.progress, settings, planOptions, sourceLease, signal };
+      this.jobs.set(jobId, job);
+      this.activeJobs.set(jobId, { controller, completion: this.runJob(job, task) });
+      return jobId;
+    } catch (error) {
+      await sourceLease.releaseSources();
+      throw error;
     }
-    const requiredBytes = sumBy(plan.groups, ({ manifest }) =>
-      getRequiredSpaceBytes(manifest, compression),
-    );
-    await assertFreeSpace(this.dependencies.fileSystem, requiredBytes);
-    return plan;
   }
 
   /** Never rejects: the outcome goes to the job and its record. */
-  private async runJob(context: JobContext): Promise<void> {
-    const { appLifecycle, archiveService } = this.dependencies;
-    const { jobId, job, signal } = context;
-    const releaseBackgroundLease = appLifecycle.acquireBackgroundLease();
+  private async runJob(job: BuildJob, task: BuildTask): Promise<void> {
+    const releaseBackgroundLease = this.dependencies.appLifecycle.acquireBackgroundLease();
     try {
-      await this.queue.runTask(() => this.buildAndPublish(context), signal);
+      await this.runner.runBuild(task);
       job.status = 'ready';
     } catch (error) {
-      await this.recordFailure(context, error);
+      await this.recordFailure(job, task, error);
     }
     if (job.status !== 'cancelled') {
-      const archive = archiveService.getArchive(jobId);
-      await ignoreFailure(announceBuildResult(this.dependencies, archive, job.errorMessage));
+      await ignoreFailure(announceBuildResult(this.dependencies, task.jobId));
     }
-    await context.sourceLease.releaseSources();
+    await task.sourceLease.releaseSources();
     releaseBackgroundLease();
-    this.activeJobs.delete(jobId);
+    this.activeJobs.delete(task.jobId);
   }
 
-  private async buildAndPublish(context: JobContext): Promise<void> {
-    const { archiveService, fileSystem, temporaryDirectoryUri } = this.dependencies;
-    const { jobId, job, settings, planOptions, sourceLease, signal } = context;
-    job.progress.phase = 'preparing';
-    const sources = await sourceLease.rescanSources(signal);
-    const plan = await this.createCheckedPlan(sources, planOptions, settings);
-    Object.assign(job.progress, { totalBytes: plan.totalBytes, fileCount: plan.fileCount });
-
-    const outputDirectoryUri = joinUri(temporaryDirectoryUri, jobId);
-    const { reportProgress, flushProgress } = createProgressReporter(job.progress);
-    try {
-      const request = { plan, settings, outputDirectoryUri, signal, onProgress: reportProgress };
-      const archives = await writeArchives(this.dependencies, request);
-      const jobRecord = archiveService.getArchive(jobId);
-      await this.records.publishArchives(jobRecord, settings.name, archives, signal);
-    } finally {
-      flushProgress();
-      await ignoreFailure(fileSystem.deleteDirectory(outputDirectoryUri));
-    }
-  }
-
-  private async recordFailure({ jobId, job, settings, signal }: JobContext, error: unknown) {
+  private async recordFailure(job: BuildJob, task: BuildTask, error: unknown): Promise<void> {
+    const { jobId, settings, sourceLease, signal } = task;
     const isCancelled = signal.aborted;
     if (!isCancelled) {
+      const oversizedFiles = error instanceof OversizedFilesError ? error.files : [];
+      const oversizedUris = oversizedFiles.map(({ source }) => source.uri);
+      const skippableUris = settings.skippableUris.concat(oversizedUris);
       job.errorMessage = getUserMessage(error);
-      job.oversizedFiles = ref(error instanceof OversizedFilesError ? error.files : []);
-      this.failedSettings.set(jobId, settings);
+      job.oversizedFiles = ref(oversizedFiles);
+      const sourceUris = sourceLease.sources.map(({ uri }) => uri);
+      this.retrySettings.saveSettings(jobId, { ...settings, skippableUris }, sourceUris);
     }
-    await ignoreFailure(this.records.markUnfinished(jobId, job.errorMessage));
+    await markUnfinished(this.dependencies.database, jobId, job.errorMessage);
     job.status = isCancelled ? 'cancelled' : 'failed';
   }
 }

@@ -1,10 +1,11 @@
 import { partition, sumBy } from 'remeda';
 
 import { matchesRule, type RuleFilter } from '@/rules/ZipRule';
+import { assertWithinSizeLimits } from '@/zip/limits';
 import type { BuildManifest, BuildWarning, ManifestOptions } from '@/zip/manifest/BuildManifest';
 import { createBuildManifest } from '@/zip/manifest/createBuildManifest';
 import { isHiddenName } from '@/zip/manifest/entryNames';
-import type { SourceNode } from '@/zip/sources/SourceNode';
+import type { SourceDirectory, SourceNode } from '@/zip/sources/SourceNode';
 
 export interface PlanOptions {
   skipHidden: boolean;
@@ -24,6 +25,8 @@ export interface BuildPlan {
   fileCount: number;
   totalBytes: number;
   warnings: BuildWarning[];
+  /** Those of `warnings` that belong to no group's manifest. */
+  ungroupedWarnings: BuildWarning[];
 }
 
 export async function createBuildPlan(
@@ -36,20 +39,26 @@ export async function createBuildPlan(
   const allGroups = rule?.splitByDirectory
     ? await splitByDirectory(sources, options)
     : [{ directoryName: null, manifest: await createBuildManifest(sources, options) }];
-  const warnings = allGroups.flatMap(({ manifest }) => manifest.warnings);
 
-  // A group with nothing to write makes no archive, so the first archive reports its warnings.
-  const [groups, emptyGroups] = partition(allGroups, ({ manifest }) => hasContent(manifest));
-  if (groups[0]) {
-    const { manifest } = groups[0];
-    manifest.warnings = [groups[0], ...emptyGroups].flatMap((group) => group.manifest.warnings);
+  // Beside other archives, one of only empty directories would cost a credit and hold nothing.
+  const [groups, emptyGroups] = partition(allGroups, ({ manifest }) =>
+    allGroups.length > 1 ? manifest.files.length > 0 : hasContent(manifest),
+  );
+  const ungroupedWarnings = emptyGroups
+    .flatMap(({ manifest }) => manifest.warnings)
+    .filter(({ reason }) => reason !== 'renamed');
+  if (groups.length > 1) {
+    assertWithinSizeLimits(
+      groups.flatMap(({ manifest }) => manifest.files).map((file) => file.source),
+    );
   }
 
   return {
     groups,
     fileCount: sumBy(groups, ({ manifest }) => manifest.files.length),
     totalBytes: sumBy(groups, ({ manifest }) => manifest.totalBytes),
-    warnings,
+    warnings: groups.flatMap(({ manifest }) => manifest.warnings).concat(ungroupedWarnings),
+    ungroupedWarnings,
   };
 }
 
@@ -60,14 +69,15 @@ function hasContent({ files, emptyDirectoryPaths, warnings }: BuildManifest): bo
 }
 
 async function splitByDirectory(sources: readonly SourceNode[], options: ManifestOptions) {
+  const isSplittable = (node: SourceNode | undefined): node is SourceDirectory =>
+    node?.kind === 'directory' && !(options.skipHidden && isHiddenName(node.name));
   const [firstSource] = sources;
-  const isSingleDirectory = sources.length === 1 && firstSource?.kind === 'directory';
+  const nodes = sources.length === 1 && isSplittable(firstSource) ? firstSource.children : sources;
   const groups: ArchiveGroup[] = [];
   const looseNodes: SourceNode[] = [];
 
-  for (const node of isSingleDirectory ? firstSource.children : sources) {
-    const isSplit = node.kind === 'directory' && !(options.skipHidden && isHiddenName(node.name));
-    const manifest = isSplit ? await createBuildManifest([node], options) : null;
+  for (const node of nodes) {
+    const manifest = isSplittable(node) ? await createBuildManifest([node], options) : null;
     if (manifest && manifest.files.length > 0) groups.push({ directoryName: node.name, manifest });
     else looseNodes.push(node);
   }

@@ -1,18 +1,25 @@
-import { joinUri } from '@/common/uri';
+import { hasErrorCode } from '@/common/AppError';
 import type { FileSystem } from '@/platform/FileSystem';
-import type { BuildWarning, ManifestFile } from '@/zip/manifest/BuildManifest';
-import type { BuildOutput, BuiltArchive, EngineProgress, ZipEngine } from '@/zip/ZipEngine';
+import type { EngineProgress, ZipEngine } from '@/zip/ZipEngine';
 import { OversizedFilesError } from '@/zip/ZipError';
 
 import { fitBaseName } from '../archiveName';
 import type { BuildSettings } from './BuildJob';
-import type { BuildPlan } from './createBuildPlan';
+import type { ArchiveGroup, BuildPlan } from './createBuildPlan';
+import { describeOmittedGroup, distributeWarnings, type ArchiveWithWarnings } from './warnings';
+
+/** Errors that concern one group's own files, so that the other groups still run. */
+const GROUP_ERROR_CODES = ['FILES_OVER_SIZE_LIMIT', 'NO_READABLE_FILES', 'SIZE_LIMIT_TOO_SMALL'];
 
 /** A verified archive that has no record yet. */
-export interface UnpublishedArchive extends BuiltArchive {
+export interface UnpublishedArchive extends ArchiveWithWarnings {
   /** What follows the user's name: "", " - Photos", " (1 of 3)" or both. */
   nameSuffix: string;
-  warnings: BuildWarning[];
+}
+
+interface Dependencies {
+  fileSystem: FileSystem;
+  zipEngine: ZipEngine;
 }
 
 interface WriteRequest {
@@ -24,24 +31,48 @@ interface WriteRequest {
   onProgress: (progress: EngineProgress) => void;
 }
 
-/** Runs the engine on each group of a plan. */
+/** Writes a plan's archives. The first one reports the files of each group that made none. */
 export async function writeArchives(
-  { fileSystem, zipEngine }: { fileSystem: FileSystem; zipEngine: ZipEngine },
-  { plan, settings, outputDirectoryUri, signal, onProgress }: WriteRequest,
+  dependencies: Dependencies,
+  request: WriteRequest,
 ): Promise<UnpublishedArchive[]> {
-  const archives: UnpublishedArchive[] = [];
-  const oversizedFiles: ManifestFile[] = [];
-  const completed = { bytes: 0, fileCount: 0 };
+  const skippableUris = new Set(request.settings.skippableUris);
+  const { archives, failures } = await writeGroups(dependencies, request, skippableUris);
 
-  for (const [groupIndex, { directoryName, manifest }] of plan.groups.entries()) {
-    const groupDirectoryUri = joinUri(outputDirectoryUri, String(groupIndex));
-    await fileSystem.createDirectory(groupDirectoryUri);
+  // The user decides about the oversized files of all groups at once.
+  const oversizedFiles = failures.flatMap(({ error }) =>
+    error instanceof OversizedFilesError ? error.files : [],
+  );
+  if (oversizedFiles.length > 0) throw new OversizedFilesError(oversizedFiles);
+  const [firstArchive] = archives;
+  if (!firstArchive) throw failures[0]?.error;
+
+  const warningLists = [firstArchive.warnings, request.plan.ungroupedWarnings];
+  for (const { group } of failures) {
+    warningLists.push(await describeOmittedGroup(dependencies.fileSystem, group, skippableUris));
+  }
+  firstArchive.warnings = warningLists.flat();
+  return archives;
+}
+
+async function writeGroups(
+  { fileSystem, zipEngine }: Dependencies,
+  { plan, settings, outputDirectoryUri, signal, onProgress }: WriteRequest,
+  skippableUris: ReadonlySet<string>,
+) {
+  const archives: UnpublishedArchive[] = [];
+  const failures: { group: ArchiveGroup; error: unknown }[] = [];
+  const completed = { bytes: 0, fileCount: 0 };
+  await fileSystem.createDirectory(outputDirectoryUri);
+
+  for (const group of plan.groups) {
+    const { directoryName, manifest } = group;
     try {
       const output = await zipEngine.buildArchives({
         manifest,
         options: settings.compression,
-        skippableUris: new Set(settings.skippableUris),
-        outputDirectoryUri: groupDirectoryUri,
+        skippableUris,
+        outputDirectoryUri,
         signal,
         onProgress: (progress) =>
           onProgress({
@@ -50,32 +81,21 @@ export async function writeArchives(
             processedFileCount: completed.fileCount + progress.processedFileCount,
           }),
       });
-      archives.push(...labelArchives(output, directoryName));
+      const parts = await distributeWarnings(output);
+      for (const [index, part] of parts.entries()) {
+        archives.push({ ...part, nameSuffix: getNameSuffix(directoryName, index, parts.length) });
+      }
     } catch (error) {
-      // The remaining groups still run, so that the user decides about all such files at once.
-      if (!(error instanceof OversizedFilesError)) throw error;
-      oversizedFiles.push(...error.files);
+      if (!GROUP_ERROR_CODES.some((code) => hasErrorCode(error, code))) throw error;
+      failures.push({ group, error });
     }
     completed.bytes += manifest.totalBytes;
     completed.fileCount += manifest.files.length;
   }
-
-  if (oversizedFiles.length > 0) throw new OversizedFilesError(oversizedFiles);
-  return archives;
+  return { archives, failures };
 }
 
-/** The first part carries the warnings of the whole series. */
-function labelArchives(
-  { archives, warnings }: BuildOutput,
-  directoryName: string | null,
-): UnpublishedArchive[] {
+function getNameSuffix(directoryName: string | null, partIndex: number, partCount: number): string {
   const directorySuffix = directoryName === null ? '' : ` - ${fitBaseName(directoryName)}`;
-  return archives.map((archive, index) => {
-    const partSuffix = archives.length > 1 ? ` (${index + 1} of ${archives.length})` : '';
-    return {
-      ...archive,
-      nameSuffix: directorySuffix + partSuffix,
-      warnings: index === 0 ? warnings : [],
-    };
-  });
+  return partCount > 1 ? `${directorySuffix} (${partIndex + 1} of ${partCount})` : directorySuffix;
 }

@@ -5,10 +5,11 @@ import type { AppDatabase } from '@/database/openDatabase';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { EntitlementService } from '@/purchases/EntitlementService';
+import { mapTimeSliced } from '@/zip/runtime/timeSlicing';
 import { validateComment } from '@/zip/validateComment';
 import type { ZipEngine } from '@/zip/ZipEngine';
 
-import type { Archive, ArchiveEntry } from '../Archive';
+import type { Archive, ArchiveEntry, ArchiveWarning } from '../Archive';
 import { ArchiveError } from '../ArchiveError';
 import type { ArchiveService } from '../ArchiveService';
 import type { ArchiveStorage } from '../ArchiveStorage';
@@ -52,6 +53,7 @@ export class MetadataService {
     const { comment, timestampPolicy, renames } = edit;
     const entries = await archiveService.readEntries(archive.id);
     const entriesByOldPath = await renameEntries(entries, renames);
+    const warnings = await renameWarnings(await archiveService.readWarnings(archive.id), renames);
     await assertFreeSpace(fileSystem, archive.sizeBytes);
 
     const nowMs = Date.now();
@@ -77,10 +79,10 @@ export class MetadataService {
           comment,
           timestampPolicy,
         }),
-        ...(await database.archiveEntries.prepareDelete([archive.id])),
-        ...(await database.archiveEntries.prepareInsert(archive.id, [
+        ...(await database.archiveEntries.prepareReplace(archive.id, [
           ...entriesByOldPath.values(),
         ])),
+        ...(await database.archiveWarnings.prepareReplace(archive.id, warnings)),
       ]);
     } catch (error) {
       await ignoreFailure(archiveStorage.deleteFiles([filePath]));
@@ -107,4 +109,12 @@ async function renameEntries(entries: ArchiveEntry[], renames: Renames) {
     entriesByOldPath.set(entry.path, { ...entry, path: applyRenames(entry.path, renames) });
   }
   return entriesByOldPath;
+}
+
+/** Keeps each of the build's own renames pointing at its entry. */
+function renameWarnings(warnings: ArchiveWarning[], renames: Renames): Promise<ArchiveWarning[]> {
+  return mapTimeSliced(warnings, (warning) => ({
+    ...warning,
+    renamedPath: warning.renamedPath && applyRenames(warning.renamedPath, renames),
+  }));
 }

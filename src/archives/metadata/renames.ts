@@ -18,10 +18,12 @@ export function validateRename(node: EntryNode, newName: string, renames: Rename
   if (safeName !== newName) return `Windows can't open this name. Try “${safeName}”.`;
 
   const nameKey = getNameKey(newName);
-  const hasConflict = node.parent?.children.some(
-    (sibling) =>
-      sibling !== node && getNameKey(renames.get(sibling.path) ?? sibling.name) === nameKey,
-  );
+  const hasConflict = node.parent?.children.some((sibling) => {
+    const siblingName = renames.get(sibling.path);
+    return (
+      sibling !== node && (siblingName ? getNameKey(siblingName) : sibling.nameKey) === nameKey
+    );
+  });
   return hasConflict ? `This folder already has an item named “${newName}”.` : null;
 }
 

@@ -8,6 +8,8 @@ import { PlatformError } from '@/platform/PlatformError';
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
 interface HashOptions {
+  /** The size at the last scan. Hashing to that end fails if the size has changed. */
+  sizeBytes: number;
   /** Hashes only this many leading bytes. */
   maxBytes: number;
   signal: AbortSignal;
@@ -27,6 +29,7 @@ export class FileHasher {
   async hashFile(uri: string, options: HashOptions): Promise<string> {
     if (!isContentUri(uri)) return this.hashLocalFile(uri, options);
 
+    throwIfCancelled(options.signal);
     const { cryptography, fileSystem, temporaryDirectoryUri } = this.dependencies;
     const copyUri = joinUri(temporaryDirectoryUri, cryptography.createUuid());
     await fileSystem.createDirectory(temporaryDirectoryUri);
@@ -47,7 +50,9 @@ export class FileHasher {
         if (isTimeSliceExpired()) await yieldToEventLoop();
         throwIfCancelled(options.signal);
         const length = Math.min(BLOCK_BYTES, options.maxBytes - offset);
-        const block = await reader.readBytes(offset, length);
+        // One byte past the expected end reveals a file that has grown.
+        const probeLength = offset + length === options.sizeBytes ? 1 : 0;
+        const block = await reader.readBytes(offset, length + probeLength);
         if (block.length !== length) {
           const message = `Expected ${length} bytes at offset ${offset} of ${uri}, got ${block.length}`;
           throw new PlatformError('IO_FAILED', message);

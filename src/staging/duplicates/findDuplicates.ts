@@ -1,8 +1,9 @@
-import { sortBy, sumBy } from 'remeda';
+import { sumBy } from 'remeda';
 
 import { CancellationError } from '@/common/cancellation';
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { PlatformError } from '@/platform/PlatformError';
+import { isHiddenName } from '@/zip/manifest/entryNames';
+import { forEachTimeSliced, sortTimeSliced } from '@/zip/runtime/timeSlicing';
 import { listSourceFiles } from '@/zip/sources/listSourceFiles';
 
 import type { SourceReference, StagedItem } from '../StagedItem';
@@ -18,7 +19,10 @@ export interface StagedFile extends SourceReference {
   readonly sizeBytes: number;
 }
 
-/** Two or more files with equal content, in staging order. */
+/**
+ * Two or more files with equal content, in staging order. Hidden files come last, so that keeping
+ * the first never keeps only a copy that the build then skips.
+ */
 export interface DuplicateGroup {
   readonly sizeBytes: number;
   readonly files: readonly StagedFile[];
@@ -46,7 +50,7 @@ export async function findDuplicates(
   fileHasher: FileHasher,
   { signal, onProgress }: SearchOptions,
 ): Promise<DuplicateReport> {
-  const sizeGroups = sortBy(await groupBySize(items), [getWastedBytes, 'desc']);
+  const sizeGroups = await sortByWaste(await groupBySize(await listStagedFiles(items)));
   const totalBytes = sumBy(sizeGroups, ({ sizeBytes, files }) => sizeBytes * files.length);
   const report: DuplicateReport = { groups: [], isPartial: false, unreadableCount: 0 };
   let comparedBytes = 0;
@@ -60,8 +64,8 @@ export async function findDuplicates(
     const filesByHash = new Map<string, StagedFile[]>();
     for (const file of files) {
       try {
-        const hash = await fileHasher.hashFile(file.uri, { maxBytes, signal, onBytesHashed });
-        appendToGroup(filesByHash, hash, file);
+        const options = { sizeBytes: file.sizeBytes, maxBytes, signal, onBytesHashed };
+        appendToGroup(filesByHash, await fileHasher.hashFile(file.uri, options), file);
       } catch (error) {
         if (!(error instanceof PlatformError)) throw error;
         report.unreadableCount += 1;
@@ -78,7 +82,7 @@ export async function findDuplicates(
     for (const prefixGroup of prefixGroups) {
       const isWholeFile = prefixBytes === sizeBytes;
       const contentGroups = isWholeFile ? [prefixGroup] : await groupByHash(prefixGroup, sizeBytes);
-      report.groups.push(...contentGroups.map((group) => ({ sizeBytes, files: group })));
+      for (const group of contentGroups) report.groups.push({ sizeBytes, files: group });
     }
   }
 
@@ -88,22 +92,35 @@ export async function findDuplicates(
     if (!(error instanceof CancellationError)) throw error;
     report.isPartial = true;
   }
-  return { ...report, groups: sortBy(report.groups, [getWastedBytes, 'desc']) };
+  return { ...report, groups: await sortByWaste(report.groups) };
+}
+
+function sortByWaste(groups: DuplicateGroup[]): Promise<DuplicateGroup[]> {
+  return sortTimeSliced(groups, (group) => -getWastedBytes(group));
+}
+
+async function listStagedFiles(items: readonly StagedItem[]): Promise<StagedFile[]> {
+  const visibleFiles: StagedFile[] = [];
+  const hiddenFiles: StagedFile[] = [];
+  for (const item of items) {
+    await forEachTimeSliced(listSourceFiles(item.source), ({ path, file }) => {
+      const { uri, name, sizeBytes } = file;
+      const files = path.split('/').some(isHiddenName) ? hiddenFiles : visibleFiles;
+      files.push({ itemId: item.id, uri, name, path, sizeBytes });
+    });
+  }
+  return visibleFiles.concat(hiddenFiles);
 }
 
 /** Leaves out empty files, which waste no space. */
-async function groupBySize(items: readonly StagedItem[]): Promise<DuplicateGroup[]> {
+async function groupBySize(stagedFiles: StagedFile[]): Promise<DuplicateGroup[]> {
   const filesBySize = new Map<number, StagedFile[]>();
-  for (const item of items) {
-    for (const { path, file } of listSourceFiles(item.source)) {
-      if (isTimeSliceExpired()) await yieldToEventLoop();
-      const { uri, name, sizeBytes } = file;
-      appendToGroup(filesBySize, sizeBytes, { itemId: item.id, uri, name, path, sizeBytes });
-    }
-  }
-  return Array.from(filesBySize, ([sizeBytes, files]) => ({ sizeBytes, files })).filter(
-    ({ sizeBytes, files }) => sizeBytes > 0 && files.length > 1,
-  );
+  await forEachTimeSliced(stagedFiles, (file) => appendToGroup(filesBySize, file.sizeBytes, file));
+  const groups: DuplicateGroup[] = [];
+  await forEachTimeSliced(filesBySize, ([sizeBytes, files]) => {
+    if (sizeBytes > 0 && files.length > 1) groups.push({ sizeBytes, files });
+  });
+  return groups;
 }
 
 function appendToGroup<Key>(groups: Map<Key, StagedFile[]>, key: Key, file: StagedFile): void {
