@@ -70,6 +70,7 @@ export class TestDevice {
 
   async launchApp() {
     this.services?.entitlementService.dispose();
+    this.services?.buildService.dispose();
     this.system.removeListeners();
     this.services = await createServices(this.adapters);
     await this.services.launchCompletion;
@@ -128,6 +129,7 @@ export class TestDevice {
     const archives = this.services?.archiveService.state.archives ?? [];
     await Promise.all(archives.map(({ id }) => this.services.buildService.cancelBuild(id)));
     this.services?.entitlementService.dispose();
+    this.services?.buildService.dispose();
     fs.rmSync(this.rootPath, { recursive: true, force: true, maxRetries: 5 });
   }
 }

@@ -1,3 +1,5 @@
+import { waitUntil } from './zip/waitUntil';
+
 const DEFAULT_COMPRESSION = {
   level: 'normal',
   photoSize: 'original',
@@ -61,4 +63,10 @@ export function createRule(device, fields = {}) {
     splitByDirectory: false,
     ...fields,
   });
+}
+
+/** Ends the weekly plan at the store, and waits until the app knows. */
+export async function expirePlan(device) {
+  await device.store.setPlanExpiry(0);
+  await waitUntil(() => !device.services.entitlementService.hasActivePlan());
 }
