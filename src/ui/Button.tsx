@@ -55,6 +55,7 @@ export function Button({
         !isPlain && (isCompact ? styles.compact : styles.regular),
         !isPlain && background && { backgroundColor: colors[background] },
         isOutlined && { ...outline, borderColor: colors[foreground] },
+        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -77,5 +78,6 @@ export function Button({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   regular: { minHeight: 54, padding: 12, gap: 8, borderRadius: RADII.button },
+  disabled: { opacity: 0.7, borderStyle: 'dashed' },
   compact: { paddingHorizontal: 16, paddingVertical: 8, borderRadius: 22 },
 });

@@ -24,7 +24,7 @@ export function Pill({
   const { colors, outline } = useTheme();
   const color = isHighlighted ? 'accent' : 'text';
   const backgroundColor = isHighlighted ? colors.accentBackground : colors.surfaceMuted;
-  const borderColor = isHighlighted ? colors.accent : backgroundColor;
+  const borderColor = isHighlighted ? colors.accent : colors.separator;
   return (
     <View style={[layout.tightRow, styles.pill, outline, { backgroundColor, borderColor }]}>
       {LeadingIcon && <LeadingIcon size={16} color={colors[color]} />}

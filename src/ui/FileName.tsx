@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from './layout';
 import { Text, type TextProps } from './Text';
 
-const LONG_NAME_LENGTH = 27;
+const LONG_NAME_LENGTH = 16;
 
 /** The extension, after a counter such as "(2 of 3)" or the last few letters or digits. */
 const ENDING_PATTERN = /(\(\d[^()]{0,10}\)|[a-z0-9]{1,4})?\.[a-z0-9]{1,8}$/i;

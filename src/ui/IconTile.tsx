@@ -30,18 +30,21 @@ const CATEGORY_ICONS: Record<FileCategory, Icon> = {
 interface IconTileProps {
   icon: Icon;
   color: string;
+  backgroundColor?: string;
   size?: number;
 }
 
-export function IconTile({ icon: TileIcon, color, size = TILE_SIZE }: IconTileProps) {
+export function IconTile({
+  icon: TileIcon,
+  color,
+  backgroundColor = getTintColor(color),
+  size = TILE_SIZE,
+}: IconTileProps) {
   const borderRadius = (RADII.tile * size) / TILE_SIZE;
   return (
     <View
       aria-hidden
-      style={[
-        layout.center,
-        { width: size, height: size, borderRadius, backgroundColor: getTintColor(color) },
-      ]}
+      style={[layout.center, { width: size, height: size, borderRadius, backgroundColor }]}
     >
       <TileIcon size={size / 2} color={color} />
     </View>

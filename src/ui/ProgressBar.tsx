@@ -39,7 +39,7 @@ export function ProgressBar({ label, fraction, height = 8 }: ProgressBarProps) {
         height={height}
         segments={[
           { color: colors.accent, weight: percent },
-          { color: colors.surfaceMuted, weight: 100 - percent },
+          { color: colors.track, weight: 100 - percent },
         ]}
       />
     </View>

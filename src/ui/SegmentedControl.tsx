@@ -18,13 +18,13 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const { colors, scheme } = useTheme();
+  const { colors, outline } = useTheme();
   const { isLargeText } = useSizeClass();
-  // A dark surface is too close to the track's colour to mark the selection.
-  const isLight = scheme === 'light';
-  const selectedStyle = isLight
-    ? { backgroundColor: colors.surface, boxShadow: '0 1px 3px #0000001F' }
-    : { backgroundColor: colors.accent };
+  const selectedStyle = {
+    ...outline,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 1px 3px #0000001F',
+  };
   return (
     <View
       role="radiogroup"
@@ -46,7 +46,6 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="heading"
                 weight={isSelected ? 600 : 500}
-                color={isSelected && !isLight ? 'onAccent' : 'text'}
                 align="center"
                 style={styles.label}
               >

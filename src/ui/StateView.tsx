@@ -23,7 +23,14 @@ export function Message({ icon, tone = 'accent', illustration, title, message }:
   return (
     <View style={styles.message}>
       <View style={styles.picture}>
-        {icon && <IconTile icon={icon} color={colors[TONE_COLORS[tone].foreground]} size={60} />}
+        {icon && (
+          <IconTile
+            icon={icon}
+            color={colors[TONE_COLORS[tone].foreground]}
+            backgroundColor={colors[TONE_COLORS[tone].background]}
+            size={60}
+          />
+        )}
         {illustration}
       </View>
       <Text role="heading" variant="title" align="center">
@@ -60,7 +67,7 @@ export function LoadingView({ label }: { label: string }) {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, gap: 24, padding: 24 },
-  message: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: 8 },
+  message: { alignSelf: 'center', width: '100%', maxWidth: 340, gap: 8 },
   picture: { alignItems: 'center', marginBottom: 8 },
   action: { minWidth: 200, paddingHorizontal: 24 },
 });

@@ -65,7 +65,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const idleBorderColor = isFocused ? colors.accent : colors.separator;
+  const idleBorderColor = isFocused ? colors.accent : colors.textSecondary;
   const borderColor = errorMessage === null ? idleBorderColor : colors.danger;
   return (
     <View style={styles.field}>
@@ -93,6 +93,6 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { minHeight: MIN_TARGET_SIZE, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
   field: { gap: 6 },
-  frame: { paddingRight: 4, borderWidth: 1.5, borderRadius: RADII.button },
+  frame: { paddingRight: 4, borderWidth: 1, borderRadius: RADII.button },
   framedInput: { minHeight: 50, paddingLeft: 14 },
 });

@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN } from './theme/metrics';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** Hides a view and keeps its space. */
+  invisible: { opacity: 0, pointerEvents: 'none' },
   center: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,35 +1,16 @@
+import { subDays } from 'date-fns/subDays';
+
 import { stageSamples } from './stageSamples';
 
 export async function captureBuildStates(app, samples, captureScreen) {
   await stageSamples(app, samples);
-  await captureSizeLimit(app, captureScreen);
+  await app.page.clock.setFixedTime(subDays(Date.now(), 3));
+  await app.startBuild('Portfolio');
+  await app.expectText('Checked');
+  await app.page.clock.setSystemTime(Date.now());
+  await app.pressButton('Back');
   await captureQueue(app, captureScreen);
   await captureStoreStates(app, captureScreen);
-}
-
-async function captureSizeLimit(app, captureScreen) {
-  await app.startBuild('Portfolio', async () => {
-    await app.pressButton('Password, Off');
-    await app.fillField('Password', 'café');
-    await captureScreen('create-password-sheet');
-    await app.page.mouse.click(10, 10);
-    await app.pressButton('Photo size, Original');
-    await captureScreen('create-photo-size-sheet');
-    await app.selectOption('Original');
-    await app.pressButton('Size limit, None');
-    await captureScreen('create-size-limit-sheet');
-    await app.selectOption('Another size');
-    await app.fillField('Size in MB', '7,5');
-    await captureScreen('create-typed-size-sheet');
-    await app.pressButton('Set size');
-    await app.expectText('over the size limit');
-    await captureScreen('create-oversized');
-  });
-  await captureScreen('create-oversized-sheet');
-  await app.pressButton('Build without it');
-  await app.expectText('ZIPs are ready');
-  await captureScreen('results');
-  await app.pressButton('Back');
 }
 
 async function captureQueue(app, captureScreen) {

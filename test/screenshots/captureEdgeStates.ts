@@ -7,13 +7,6 @@ export async function captureEdgeStates(app, samples, captureScreen) {
   await capturePhotoStates(app, samples, captureScreen);
   await captureLongNames(app, samples, captureScreen);
   await captureManyItems(app, samples, captureScreen);
-
-  await app.openPath('/shortcut/unknown');
-  await captureScreen('shortcut-link-unknown');
-  await app.openPath('/preview/unknown');
-  await captureScreen('preview-not-found');
-  await app.openPath('/unknown');
-  await captureScreen('link-not-found');
 }
 
 async function capturePhotoStates(app, samples, captureScreen) {
@@ -53,9 +46,15 @@ async function captureLongNames(app, samples, captureScreen) {
   await app.pressButton('This list is partial');
   await captureScreen('analyzer-long-names');
   await app.pressButton('Back');
+  await app.simulateConditions({ speed: 'paused' });
   await app.startBuild(LONG_NAME, () => captureScreen('create-long-name'));
+  await captureScreen('progress-long-name');
+  await app.simulateConditions({ speed: 'normal' });
   await app.pressButton(`${LONG_NAME} folder`);
   await captureScreen('preview-long-names');
+  await app.pressButton('Delete archive');
+  await captureScreen('preview-delete-sheet-long-name');
+  await app.pressButton('Cancel');
   await app.pressButton('Back');
   await app.openTab('Recents');
   await captureScreen('recents-long-name');
@@ -68,6 +67,14 @@ async function captureManyItems(app, samples, captureScreen) {
     samples.writeFile(`receipts/Receipt ${index + 1}.txt`, 'Paid. '.repeat(index + 500)),
   );
   await app.pickPaths('Files', filePaths);
+  await captureScreen('staging-2000-items');
   await app.pickPaths('Files', samples.videoPath);
   await captureScreen('staging-2000-items-refusal');
+  await app.pressButton('Dismiss');
+  await app.pressButton('Analyze');
+  await captureScreen('analyzer-2000-items');
+  await app.pressButton('Back');
+  await app.startBuild('Receipts');
+  await app.page.getByText('Checked').waitFor({ timeout: 120_000 });
+  await captureScreen('preview-2000-items');
 }

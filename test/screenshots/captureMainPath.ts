@@ -41,7 +41,7 @@ export async function captureMainPath(app, samples, captureScreen) {
   await app.pressButton('Back');
 
   await app.startBuild('Tax documents 2026', () => app.setPassword('harbour 27'));
-  await app.expectText('Protected');
+  await app.expectText('Password protected');
   await captureScreen('preview-protected');
   await app.pressButton('Back');
   await app.simulateConditions({ speed: 'paused' });

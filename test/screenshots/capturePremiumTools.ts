@@ -14,6 +14,8 @@ export async function capturePremiumTools(app, samples, captureScreen) {
   await app.endWeeklyPlan();
   await app.openTab('Rules');
   await captureScreen('rules-plan-ended');
+  await app.openPath('/shortcuts');
+  await captureScreen('shortcuts-plan-ended');
   await app.openPath(await app.page.evaluate(() => navigator.clipboard.readText()));
   await captureScreen('shortcut-link-plan-ended');
 }
@@ -40,6 +42,15 @@ async function captureRules(app, captureScreen) {
   await app.toggleSwitch('Split by folder');
   await app.pressButton('Save rule');
   await captureScreen('rules');
+  await app.pressButton('Client handover');
+  await captureScreen('rule-editor-saved-rule');
+  await app.pressButton('Maximum file size, No limit');
+  await captureScreen('rule-editor-size-sheet');
+  await app.selectOption('No limit');
+  await app.pressButton('Delete rule');
+  await captureScreen('rule-editor-delete-sheet');
+  await app.pressButton('Cancel');
+  await app.pressButton('Close');
 
   await app.pressButton('Name presets');
   await app.pressButton('New preset');

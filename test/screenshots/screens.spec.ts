@@ -1,13 +1,20 @@
 import { test } from '../support/browser/previewTest';
+import { captureBuildOptions } from './captureBuildOptions';
 import { captureBuildStates } from './captureBuildStates';
 import { captureEdgeStates } from './captureEdgeStates';
+import { captureFailureStates } from './captureFailureStates';
 import { captureMainPath } from './captureMainPath';
 import { capturePremiumTools } from './capturePremiumTools';
 
 const ANIMATION_TIMEOUT_MS = 500;
 
-const MAIN_JOURNEYS = [captureMainPath, capturePremiumTools];
-const ALL_JOURNEYS = [...MAIN_JOURNEYS, captureBuildStates, captureEdgeStates];
+const MAIN_JOURNEYS = [captureMainPath, capturePremiumTools, captureBuildOptions];
+const ALL_JOURNEYS = [
+  ...MAIN_JOURNEYS,
+  captureBuildStates,
+  captureEdgeStates,
+  captureFailureStates,
+];
 
 const VARIANTS = [
   { name: 'light', journeys: ALL_JOURNEYS },

@@ -24,6 +24,7 @@ export function AnalyzerScreen() {
   const duplicateSearch = useDuplicateSearch();
   const { groups, wastedBytes, search } = duplicateSearch;
   const rows = useMemo(() => listDuplicateRows(groups), [groups]);
+  const isWasteKnown = wastedBytes > 0 || search.value?.isPartial === false;
 
   const listHeader = (
     <>
@@ -34,7 +35,13 @@ export function AnalyzerScreen() {
         />
         <FigureCard
           label="You could trim"
-          value={search.status === 'loading' ? '…' : formatBytes(wastedBytes)}
+          value={
+            search.status === 'loading'
+              ? 'Checking…'
+              : isWasteKnown
+                ? formatBytes(wastedBytes)
+                : 'Unknown'
+          }
           isHighlighted={wastedBytes > 0}
         />
       </View>

@@ -7,33 +7,27 @@ import { formatByteProgress, formatBytes, formatCount } from '@/common/format';
 import { useServices } from '@/services/ServicesContext';
 import { ArchiveGlyph } from '@/ui/ArchiveGlyph';
 import { Badge, type BadgeProps } from '@/ui/Badge';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { FileName } from '@/ui/FileName';
-import {
-  BanIcon,
-  DownloadIcon,
-  KeyRoundIcon,
-  LockIcon,
-  LockOpenIcon,
-  TriangleAlertIcon,
-} from '@/ui/icons';
-import { layout } from '@/ui/layout';
+import { BanIcon, HourglassIcon, LockIcon, LockOpenIcon, TriangleAlertIcon } from '@/ui/icons';
+import { layout, useSizeClass } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { CARD_PADDING } from '@/ui/theme/metrics';
+import { CARD_GAP, CARD_PADDING } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import { Touchable } from '@/ui/Touchable';
 
 import { useEntitlement } from '../paywall/usePaywall';
 import { ArchiveMenuButton } from './ArchiveMenuButton';
 import { formatShortDate } from './formatArchiveDate';
+import { ProtectedBadge } from './ProtectedBadge';
 import type { ArchiveActions } from './useArchiveActions';
 
 interface ArchiveCardProps {
   archive: Archive;
   actions: ArchiveActions;
-  exportLabel: string;
+  exportButton: Pick<ButtonProps, 'label' | 'icon'>;
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -41,12 +35,13 @@ interface ArchiveCardProps {
 export function ArchiveCard({
   archive,
   actions,
-  exportLabel,
+  exportButton,
   isSelected,
   onPress,
 }: ArchiveCardProps) {
   const { colors } = useTheme();
   const { buildService } = useServices();
+  const { isNarrow } = useSizeClass();
   const { planStatus } = useEntitlement();
   const liveProgress =
     archive.status === 'building' ? buildService.findJob(archive.id)?.progress : undefined;
@@ -75,9 +70,8 @@ export function ArchiveCard({
               </Text>
             )}
             {archive.isEncrypted && archive.status === 'ready' && (
-              <View style={layout.tightRow}>
-                <KeyRoundIcon size={13} color={colors.textSecondary} />
-                <Text variant="caption">Protected</Text>
+              <View style={styles.protection}>
+                <ProtectedBadge />
               </View>
             )}
           </View>
@@ -85,13 +79,14 @@ export function ArchiveCard({
         <ArchiveMenuButton archive={archive} actions={actions} />
       </View>
       {!liveProgress && (
-        <View style={[layout.splitRow, styles.statusRow]}>
+        <View
+          style={[layout.splitRow, styles.statusRow, isNarrow && { paddingLeft: CARD_PADDING }]}
+        >
           <Badge {...getStatusBadge(archive, planStatus === 'active')} />
           {archive.status === 'ready' && (
             <Button
-              label={exportLabel}
-              accessibilityLabel={`${exportLabel} ${archive.name}`}
-              icon={DownloadIcon}
+              {...exportButton}
+              accessibilityLabel={`${exportButton.label} ${archive.name}`}
               variant="plain"
               isCompact
               isBusy={actions.savingArchiveId === archive.id}
@@ -112,7 +107,13 @@ function LiveProgress({ liveProgress }: { liveProgress: JobProgress }) {
       <Text variant="caption" isTabular>
         {progress.phase === 'queued' ? 'Waiting for another build' : `Building · ${byteProgress}`}
       </Text>
-      <ProgressBar label="Build progress" fraction={getProgressFraction(progress)} />
+      {progress.phase === 'queued' ? (
+        <View style={layout.row}>
+          <Badge label="Queued" icon={HourglassIcon} />
+        </View>
+      ) : (
+        <ProgressBar label="Build progress" fraction={getProgressFraction(progress)} />
+      )}
     </View>
   );
 }
@@ -135,9 +136,10 @@ function getStatusBadge({ status, unlockedBy }: Archive, hasPlan: boolean): Badg
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, marginBottom: 10, paddingBottom: 6 },
+  card: { padding: 0, gap: 0, marginBottom: CARD_GAP, paddingBottom: 6 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 14, paddingRight: 4 },
   summary: { alignItems: 'flex-start', paddingLeft: CARD_PADDING },
   statusRow: { minHeight: 44, paddingLeft: 62, paddingRight: CARD_PADDING },
+  protection: { flexDirection: 'row', marginTop: 10 },
   liveProgress: { gap: 12, paddingBottom: 14 },
 });

@@ -7,7 +7,7 @@ import { NotEnoughStorageError } from '@/archives/assertFreeSpace';
 import type { BuildSettings } from '@/archives/build/BuildJob';
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { getUserMessage } from '@/common/AppError';
-import { formatBytes, formatCount } from '@/common/format';
+import { formatBytes } from '@/common/format';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -21,7 +21,12 @@ import type { SizeEstimate } from '@/zip/ZipEngine';
 
 import { describeOversizedFiles } from '../common/describeOversizedFiles';
 import { useEntitlement } from '../paywall/usePaywall';
-import { describeEmptyPlan, describeEstimate } from './createMessages';
+import {
+  describeEmptyPlan,
+  describeEstimate,
+  describePrice,
+  describeTotals,
+} from './createMessages';
 
 interface BuildFooterProps {
   settings: Omit<BuildSettings, 'skippableUris'>;
@@ -89,7 +94,7 @@ export function BuildFooter({ settings, plan, estimate }: BuildFooterProps) {
       {totals && !isEmpty && (
         <View style={[layout.splitRow, { paddingHorizontal: 4 }]}>
           <Text color="textSecondary">
-            {formatCount(totals.fileCount, 'file')} · {formatBytes(totals.totalBytes)}
+            {describeTotals(totals, estimate.value?.oversizedFiles ?? [])}
           </Text>
           {estimate.status !== 'failed' && (
             <Text variant="heading" color={estimate.value ? 'text' : 'textSecondary'}>
@@ -107,15 +112,4 @@ export function BuildFooter({ settings, plan, estimate }: BuildFooterProps) {
       </Text>
     </>
   );
-}
-
-function describePrice(archiveCount: number, isUnlimited: boolean): string {
-  if (archiveCount > 1) {
-    const price = isUnlimited
-      ? 'Your plan covers them all.'
-      : `Exporting them uses ${archiveCount} credits.`;
-    return `Makes about ${archiveCount} ZIPs. ${price}`;
-  }
-  if (isUnlimited) return 'Exporting is included in your plan.';
-  return 'Building and previewing are free. Exporting uses 1 credit.';
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -63,11 +64,15 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
 
   const rule = rules.find(({ id }) => id === ruleId) ?? null;
   const plan = useBuildPlan({ skipHidden, rule });
+  // This screen stays mounted beneath Progress, where its samples would compete with the build.
+  const isFocused = useIsFocused();
   const estimate = useAsyncValue(
     useCallback(
       async (signal: AbortSignal) =>
-        plan.value && estimatePlan(zipEngine, plan.value, compression, signal),
-      [zipEngine, plan.value, compression],
+        isFocused && plan.value
+          ? estimatePlan(zipEngine, plan.value, compression, signal)
+          : undefined,
+      [zipEngine, plan.value, compression, isFocused],
     ),
   );
 
@@ -80,6 +85,7 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
 
   return (
     <Screen
+      isForm
       header={<StackHeader title="Create ZIP" />}
       footer={
         <BuildFooter
@@ -119,6 +125,15 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
           <Text variant="caption" style={{ paddingHorizontal: 4 }}>
             {LEVELS.find(({ value }) => value === values.level)?.description}
           </Text>
+        </Card>
+        <SectionHeader title="Options" />
+        <View style={layout.stack}>
+          <OptionRows
+            form={form}
+            sheets={sheets}
+            rule={rule}
+            hiddenCount={hiddenWarnings?.length ?? 0}
+          />
           {plan.latestValue && estimate.latestValue && (
             <PlanNotice
               plan={plan.latestValue}
@@ -127,14 +142,7 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
               sheets={sheets}
             />
           )}
-        </Card>
-        <SectionHeader title="Options" />
-        <OptionRows
-          form={form}
-          sheets={sheets}
-          rule={rule}
-          hiddenCount={hiddenWarnings?.length ?? 0}
-        />
+        </View>
       </ScrollContent>
     </Screen>
   );

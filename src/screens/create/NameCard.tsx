@@ -19,6 +19,9 @@ import { useAction } from '@/ui/useAction';
 import { useArchives } from '../archive/useArchives';
 import { usePaywall } from '../paywall/usePaywall';
 
+/** About as many characters as the field shows at once on a small phone. */
+const VISIBLE_NAME_LENGTH = 20;
+
 interface NameCardProps {
   name: string;
   /** Null once the user has typed a name. */
@@ -40,6 +43,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
   const errorMessage = validateArchiveName(name);
   const finalName = createNameAllocator(archives)(sanitizeBaseName(name));
   const isFinal = finalName === `${name}.zip`;
+  const isOverflowing = name.length > VISIBLE_NAME_LENGTH;
   const variant = isNarrow ? 'button' : 'headline';
 
   function clearName() {
@@ -82,7 +86,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
           <IconButton icon={CircleXIcon} label="Clear name" onPress={clearName} />
         </View>
       </View>
-      {(errorMessage !== null || !isFinal) && (
+      {(errorMessage !== null || !isFinal || isOverflowing) && (
         <View style={styles.inset}>
           <FieldError message={errorMessage} />
           {errorMessage === null && <Text variant="caption">Will be saved as {finalName}</Text>}
@@ -127,5 +131,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   invisibleName: { flexShrink: 0, opacity: 0 },
-  extension: { flexShrink: 0 },
+  extension: { flexShrink: 0, marginTop: 1 },
 });

@@ -11,7 +11,7 @@ import { TextField } from '@/ui/TextField';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
 const NOTES = [
-  { NoteIcon: EyeIcon, note: 'File names stay visible. Contents are encrypted with AES-256.' },
+  { NoteIcon: EyeIcon, note: 'File names stay visible without the password.' },
   { NoteIcon: KeyRoundIcon, note: "The password isn't saved and can't be recovered." },
   { NoteIcon: InfoIcon, note: 'Windows recipients may need a tool such as 7-Zip.' },
 ];
@@ -46,7 +46,7 @@ export function PasswordSheet({ currentPassword, onSubmit }: PasswordSheetProps)
   };
   return (
     <>
-      <SheetTitle title="Protect with a password" />
+      <SheetTitle title="Protect with a password" description="Files are encrypted with AES-256." />
       <View style={{ gap: 6 }}>
         {NOTES.map(({ NoteIcon, note }) => (
           <View key={note} style={layout.row}>

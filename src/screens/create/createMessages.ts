@@ -2,8 +2,8 @@ import { sumBy } from 'remeda';
 
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { getFileCategory } from '@/common/fileCategory';
-import { formatByteParts } from '@/common/format';
-import type { WarningReason } from '@/zip/manifest/BuildManifest';
+import { formatByteParts, formatBytes, formatCount, formatInteger } from '@/common/format';
+import type { ManifestFile, WarningReason } from '@/zip/manifest/BuildManifest';
 import { isResizablePhoto } from '@/zip/photos/isResizablePhoto';
 import type { CompressionOptions, SizeEstimate } from '@/zip/ZipEngine';
 
@@ -55,6 +55,25 @@ export function explainSmallSaving(
   const cause = `${isMostlyMedia ? 'Photos and videos' : 'These files'} are already compressed.`;
   return {
     canShrinkPhotos,
-    description: canShrinkPhotos ? `${cause} Choose smaller photos to save more.` : cause,
+    description: canShrinkPhotos ? `${cause} Make the photos smaller to save more.` : cause,
   };
+}
+
+export function describePrice(archiveCount: number, isUnlimited: boolean): string {
+  if (archiveCount > 1) {
+    const price = isUnlimited
+      ? 'Your plan covers them all.'
+      : `Exporting them uses ${archiveCount} credits.`;
+    return `Makes about ${archiveCount} ZIPs. ${price}`;
+  }
+  if (isUnlimited) return 'Exporting is included in your plan.';
+  return 'Building and previewing are free. Exporting uses 1 credit.';
+}
+
+/** Counts what the estimate counts, so that the two can be compared. */
+export function describeTotals(plan: BuildPlan, oversizedFiles: ManifestFile[]): string {
+  const sizeBytes = plan.totalBytes - sumBy(oversizedFiles, ({ source }) => source.sizeBytes);
+  const prefix =
+    oversizedFiles.length > 0 ? `${formatInteger(plan.fileCount - oversizedFiles.length)} of ` : '';
+  return `${prefix}${formatCount(plan.fileCount, 'file')} · ${formatBytes(sizeBytes)}`;
 }

@@ -27,7 +27,7 @@ export function useCreateForm(initialRuleId: string | null) {
     () => ({ level, password, photoSize, sizeLimitBytes }),
     [level, password, photoSize, sizeLimitBytes],
   );
-  const updateValues = (changes: Partial<FormValues> | undefined) =>
+  const updateValues = (changes: Partial<FormValues>) =>
     setValues((current) => ({ ...current, ...changes }));
   return { values, compression, updateValues };
 }

@@ -26,8 +26,12 @@ export const PHOTO_SIZE_CHOICES: Choice<PhotoSize>[] = [
 ];
 
 const SIZE_LIMIT_CHOICES: Choice<number | null>[] = [
-  { value: null, label: 'None', description: 'One ZIP of any size.' },
-  { value: 18_000_000, label: 'Email', description: '18 MB, which fits a 25 MB message.' },
+  { value: null, label: 'None', description: 'Everything in one ZIP.' },
+  {
+    value: 18_000_000,
+    label: 'Email',
+    description: 'Up to 18 MB each, which fits a 25 MB message.',
+  },
   { value: 100_000_000, label: '100 MB', description: 'For chat apps and upload forms.' },
 ];
 const MIN_SIZE_LIMIT_BYTES = 10_000;
@@ -37,10 +41,16 @@ export function useOptionSheets({ values, updateValues }: CreateForm) {
   const { requirePlan } = usePaywall();
   const openSheet = useOpenSheet();
 
+  /** Applies a choice before its sheet closes, so that Build can never run without it. */
   function editValues(
-    renderContent: (submit: (changes?: Partial<FormValues>) => void) => ReactNode,
+    renderContent: (submit: (changes: Partial<FormValues>) => void) => ReactNode,
   ) {
-    void openSheet(renderContent).then(updateValues);
+    void openSheet((closeSheet) =>
+      renderContent((changes) => {
+        updateValues(changes);
+        closeSheet();
+      }),
+    );
   }
 
   const editPassword = () =>
@@ -70,7 +80,7 @@ export function useOptionSheets({ values, updateValues }: CreateForm) {
     editValues((submit) => (
       <SizeSheet
         title="Size limit"
-        description="Your files are shared out over as few ZIPs as needed. Each opens on its own."
+        description="Your files are split into as few ZIPs as possible. Each opens on its own."
         choices={SIZE_LIMIT_CHOICES}
         minBytes={MIN_SIZE_LIMIT_BYTES}
         sizeBytes={values.sizeLimitBytes}
@@ -86,20 +96,18 @@ export function useOptionSheets({ values, updateValues }: CreateForm) {
       label: rule.name,
       description: describeRule(rule, presets).join(' · '),
     }));
-    const result = await openSheet<{ ruleId: string | null } | 'create'>((submit) => (
+    editValues((submit) => (
       <>
         <SheetTitle title="Apply a rule" />
         <ChoiceList
           choices={[{ value: null, label: 'None' }, ...choices]}
           selectedValue={values.ruleId}
-          onSelect={(ruleId) => submit({ ruleId })}
+          onSelect={(ruleId) => submit({ ruleId, presetId: null })}
         >
-          <Row icon={PlusIcon} label="New rule" onPress={() => submit('create')} />
+          <Row icon={PlusIcon} label="New rule" onPress={() => router.navigate('/rule/new')} />
         </ChoiceList>
       </>
     ));
-    if (result === 'create') router.navigate('/rule/new');
-    else if (result) updateValues({ ...result, presetId: null });
   });
 
   return { editPassword, editPhotoSize, editSizeLimit, editRule };

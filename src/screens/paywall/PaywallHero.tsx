@@ -14,38 +14,46 @@ const BENEFITS = [
 ];
 
 export function PaywallHero({ title, pitch }: { title: string; pitch: string }) {
-  const { colors } = useTheme();
   const { isShort } = useSizeClass();
+  if (isShort) {
+    return (
+      <Text role="heading" variant="title" align="center" style={styles.compactTitle}>
+        {title}
+      </Text>
+    );
+  }
   return (
     <View style={styles.hero}>
-      {!isShort && <ArchiveGlyph height={72} />}
-      <Text role="heading" variant="title" align="center" style={!isShort && styles.largeTitle}>
+      <ArchiveGlyph height={72} />
+      <Text role="heading" variant="title" align="center" style={styles.largeTitle}>
         {title}
       </Text>
       <Text color="textSecondary" align="center">
         {pitch}
       </Text>
-      <View style={[styles.benefits, { gap: isShort ? 4 : 8 }]}>
-        {BENEFITS.map(({ BenefitIcon, label }) => (
-          <View key={label} style={layout.row}>
-            <BenefitIcon size={19} color={colors.accent} />
-            <Text
-              variant={isShort ? 'caption' : 'body'}
-              color="text"
-              weight={500}
-              style={layout.shrink}
-            >
-              {label}
-            </Text>
-          </View>
-        ))}
-      </View>
+    </View>
+  );
+}
+
+export function BenefitList() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.benefits}>
+      {BENEFITS.map(({ BenefitIcon, label }) => (
+        <View key={label} style={layout.row}>
+          <BenefitIcon size={19} color={colors.accent} />
+          <Text weight={500} style={layout.shrink}>
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: 8, marginBottom: 20 },
+  hero: { alignItems: 'center', gap: 8 },
   largeTitle: { fontSize: 28, lineHeight: 36 },
-  benefits: { marginTop: 6, maxWidth: '100%' },
+  compactTitle: { marginBottom: 12 },
+  benefits: { alignSelf: 'center', gap: 8, maxWidth: '100%', marginTop: 14, marginBottom: 20 },
 });

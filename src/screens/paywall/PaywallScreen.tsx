@@ -12,14 +12,15 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Pill } from '@/ui/Chip';
 import { CloudOffIcon, TicketIcon, WifiOffIcon } from '@/ui/icons';
+import { useSizeClass } from '@/ui/layout';
 import { StackHeader } from '@/ui/screen/headers';
 import { Screen, ScrollContent } from '@/ui/screen/Screen';
-import { LoadingView, Message } from '@/ui/StateView';
+import { Message } from '@/ui/StateView';
 import { useAsyncValue } from '@/ui/useAsyncValue';
 
-import { PaywallHero } from './PaywallHero';
+import { BenefitList, PaywallHero } from './PaywallHero';
 import { parsePaywallReason, PAYWALL_REASONS } from './paywallReasons';
-import { getPurchaseLabel, ProductCard } from './ProductCard';
+import { getPurchaseLabel, ProductCard, ProductPlaceholders } from './ProductCard';
 import { useCheckout } from './useCheckout';
 import { useEntitlement } from './usePaywall';
 
@@ -43,9 +44,13 @@ export function PaywallScreen() {
     products.value?.filter(({ productId }) => isProductOffered(productId, entitlement)) ?? [];
   const selectedProduct =
     offeredProducts.find(({ productId }) => productId === selectedId) ?? offeredProducts[0];
+  const isSelectionPending = selectedProduct?.productId === checkout.pendingProductId;
+  // A short screen shows the prices first.
+  const { isShort } = useSizeClass();
 
   return (
     <Screen
+      isForm
       header={
         <StackHeader exitKind="close">
           <Pill
@@ -58,9 +63,15 @@ export function PaywallScreen() {
       footer={
         <>
           {checkout.notice && <Banner {...checkout.notice} isAlert />}
+          {products.status === 'loading' && (
+            <Button label="Loading prices" isBusy isDisabled onPress={products.reloadValue} />
+          )}
           {selectedProduct && (
             <Button
-              label={getPurchaseLabel(selectedProduct)}
+              label={
+                isSelectionPending ? 'Waiting for approval' : getPurchaseLabel(selectedProduct)
+              }
+              isDisabled={isSelectionPending}
               isBusy={checkout.isBuying}
               onPress={() => checkout.buyProduct(selectedProduct.productId)}
             />
@@ -79,6 +90,7 @@ export function PaywallScreen() {
         <PaywallHero
           {...(entitlement.planStatus === 'active' ? ACTIVE_PLAN_HEADING : PAYWALL_REASONS[reason])}
         />
+        {!isShort && <BenefitList />}
         <View style={{ gap: 8 }}>
           {entitlement.planStatus === 'verificationRequired' && (
             <Banner
@@ -88,7 +100,7 @@ export function PaywallScreen() {
               description="It hasn't been checked for 7 days. Go online and tap Restore purchases. There's no need to buy it again."
             />
           )}
-          {products.status === 'loading' && <LoadingView label="Loading prices" />}
+          {products.status === 'loading' && <ProductPlaceholders />}
           {products.status === 'failed' && (
             <Card style={{ alignItems: 'center', gap: 16, paddingVertical: 28 }}>
               <Message
@@ -114,6 +126,7 @@ export function PaywallScreen() {
             />
           ))}
         </View>
+        {isShort && <BenefitList />}
       </ScrollContent>
     </Screen>
   );

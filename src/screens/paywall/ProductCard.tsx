@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Product, ProductId } from '@/purchases/PurchaseService';
+import { PRODUCT_IDS, type Product, type ProductId } from '@/purchases/PurchaseService';
+import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
 import { RadioMark } from '@/ui/RadioMark';
 import { Text } from '@/ui/Text';
@@ -69,6 +70,18 @@ export function ProductCard({ product, isSelected, isPlanRequired, onPress }: Pr
   );
 }
 
+export function ProductPlaceholders() {
+  const { colors } = useTheme();
+  const lineStyle = [styles.placeholderLine, { backgroundColor: colors.surfaceMuted }];
+  return PRODUCT_IDS.map((productId) => (
+    <Card key={productId} aria-hidden style={{ gap: 9 }}>
+      <View style={[lineStyle, { width: '35%' }]} />
+      <View style={[lineStyle, { width: '60%' }]} />
+    </Card>
+  ));
+}
+
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 14, paddingVertical: 11, borderWidth: 2, borderRadius: RADII.card },
+  placeholderLine: { height: 12, borderRadius: 6 },
 });

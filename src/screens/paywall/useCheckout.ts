@@ -32,6 +32,7 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
   const { entitlementService, settingsService } = useServices();
   const [initialEntitlement] = useState(() => entitlementService.getEntitlement());
   const [notice, setNotice] = useState<CheckoutNotice | null>(null);
+  const [pendingProductId, setPendingProductId] = useState<ProductId | null>(null);
   const isFocused = useIsFocused();
 
   const hasNewPlan =
@@ -58,7 +59,10 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
   const [buyProduct, isBuying] = useAction((productId: ProductId) =>
     showOutcome(async () => {
       const outcome = await entitlementService.buyProduct(productId);
-      if (outcome === 'pending') return PENDING_NOTICE;
+      if (outcome === 'pending') {
+        setPendingProductId(productId);
+        return PENDING_NOTICE;
+      }
       if (outcome === 'cancelled' || productId !== 'credit_single' || !isPlanRequired) return null;
       settingsService.playHaptic('success');
       return { tone: 'success', icon: CircleCheckIcon, title: '1 credit added' };
@@ -74,5 +78,12 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
     }),
   );
 
-  return { notice, buyProduct, isBuying: isBuying || shouldClose, restorePurchases, isRestoring };
+  return {
+    notice,
+    pendingProductId,
+    buyProduct,
+    isBuying: isBuying || shouldClose,
+    restorePurchases,
+    isRestoring,
+  };
 }

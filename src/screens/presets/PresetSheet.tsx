@@ -6,11 +6,19 @@ import { PATTERN_TOKENS, validatePattern, type NamePreset } from '@/rules/NamePr
 import { validateLabel } from '@/rules/validateLabel';
 import { useServices } from '@/services/ServicesContext';
 import { Chip } from '@/ui/Chip';
+import { PlusIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { useSheetForm } from '@/ui/sheet/useSheetForm';
 import { Text } from '@/ui/Text';
 import { FieldError, TextField } from '@/ui/TextField';
+
+const TOKEN_LABELS: Record<string, string> = {
+  '{date}': 'Date',
+  '{time}': 'Time',
+  '{count}': 'File count',
+  '{first}': 'First item',
+};
 
 export function createExampleName(pattern: string): string {
   const firstItem = { displayName: 'Floor plan.pdf', category: 'document' } as const;
@@ -56,8 +64,9 @@ export function PresetSheet({
           {PATTERN_TOKENS.map((token) => (
             <Chip
               key={token}
-              label={token}
-              accessibilityLabel={`Insert ${token}`}
+              label={TOKEN_LABELS[token] ?? token}
+              leadingIcon={PlusIcon}
+              accessibilityLabel={`Insert ${TOKEN_LABELS[token] ?? token}`}
               onPress={() => setPattern(pattern + token)}
             />
           ))}

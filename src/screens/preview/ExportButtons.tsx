@@ -4,7 +4,7 @@ import type { Archive } from '@/archives/Archive';
 import { decideExport, type ExportDecision } from '@/purchases/decideExport';
 import { Button } from '@/ui/Button';
 import { FolderDownIcon, ShareIcon } from '@/ui/icons';
-import { layout } from '@/ui/layout';
+import { layout, useSizeClass } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { StartNewZipButton } from '../archive/StartNewZipButton';
@@ -22,6 +22,7 @@ const PRICE_TEXT: Record<ExportDecision, string> = {
 
 export function ExportButtons({ archive, actions }: { archive: Archive; actions: ArchiveActions }) {
   const decision = decideExport(archive, useEntitlement());
+  const { isShort } = useSizeClass();
   return (
     <>
       <Button
@@ -29,10 +30,17 @@ export function ExportButtons({ archive, actions }: { archive: Archive; actions:
         icon={ShareIcon}
         onPress={() => actions.exportArchive(archive, 'shareSheet')}
       />
-      <Text variant="caption" align="center">
-        {PRICE_TEXT[decision]}
-      </Text>
-      <View style={[layout.wrappingRow, { justifyContent: 'space-evenly', marginVertical: -8 }]}>
+      {!isShort && (
+        <Text variant="caption" align="center">
+          {PRICE_TEXT[decision]}
+        </Text>
+      )}
+      <View
+        style={[
+          layout.wrappingRow,
+          { justifyContent: 'space-evenly', marginTop: -4, marginBottom: -8 },
+        ]}
+      >
         <Button
           label="Save to folder"
           icon={FolderDownIcon}

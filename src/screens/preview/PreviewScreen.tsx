@@ -19,7 +19,7 @@ export function PreviewScreen() {
   return (
     <Screen
       header={
-        <StackHeader title="Preview">
+        <StackHeader title={archive.status === 'ready' ? 'Preview' : archive.name}>
           <IconButton
             icon={TrashIcon}
             label="Delete archive"

@@ -5,7 +5,7 @@ import { formatBytes, formatCount } from '@/common/format';
 import { ArchiveGlyph } from '@/ui/ArchiveGlyph';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
-import { CheckIcon, KeyRoundIcon } from '@/ui/icons';
+import { CheckIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { SegmentedBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
@@ -13,6 +13,7 @@ import type { ColorName } from '@/ui/theme/colors';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
 import { formatDateAndTime } from '../archive/formatArchiveDate';
+import { ProtectedBadge } from '../archive/ProtectedBadge';
 
 export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact: boolean }) {
   const { colors } = useTheme();
@@ -24,7 +25,7 @@ export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact:
   );
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={[layout.row, { alignItems: 'flex-start' }]}>
         <ArchiveGlyph height={54} />
         <View style={[layout.fill, { gap: 4 }]}>
           <Text role="heading" variant="headline">
@@ -32,7 +33,7 @@ export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact:
           </Text>
           <View style={[layout.wrappingRow, { rowGap: 4 }]}>
             {isIntact && <Badge label="Checked" tone="success" icon={CheckIcon} />}
-            {archive.isEncrypted && <Badge label="Protected" tone="accent" icon={KeyRoundIcon} />}
+            {archive.isEncrypted && <ProtectedBadge />}
             <Text variant="caption">
               {formatCount(archive.entryCount, 'file')} · {formatDateAndTime(archive.createdAtMs)}
             </Text>
@@ -42,7 +43,7 @@ export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact:
       <SegmentedBar
         segments={[
           { color: colors.accent, weight: 100 - savedPercent },
-          { color: colors.surfaceMuted, weight: savedPercent },
+          { color: colors.track, weight: savedPercent },
         ]}
       />
       <View style={[layout.wrappingRow, styles.figures]}>

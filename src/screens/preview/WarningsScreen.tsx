@@ -62,19 +62,25 @@ export function WarningsScreen() {
           <>
             {index === 0 && <SectionHeader title={group.summary} />}
             <CardSegment index={index} rowCount={group.members.length} inset={58}>
-              <View accessible style={[layout.row, { paddingHorizontal: 14, paddingVertical: 9 }]}>
-                <CategoryTile category={getFileCategory(warning.path)} size={32} />
-                <View style={layout.fill}>
-                  <Text variant="heading" weight={500}>
-                    {warning.path}
-                  </Text>
-                  <Text variant="caption">{describeWarning(warning)}</Text>
-                </View>
-              </View>
+              <WarningRow {...describeWarning(warning)} />
             </CardSegment>
           </>
         )}
       />
     </Screen>
+  );
+}
+
+function WarningRow({ name, description }: { name: string; description: string }) {
+  return (
+    <View accessible style={[layout.row, { paddingHorizontal: 14, paddingVertical: 9 }]}>
+      <CategoryTile category={getFileCategory(name)} size={32} />
+      <View style={layout.fill}>
+        <Text variant="heading" weight={500}>
+          {name}
+        </Text>
+        <Text variant="caption">{description}</Text>
+      </View>
+    </View>
   );
 }

@@ -20,7 +20,7 @@ const WARNING_TEXT: Record<
   },
   overSizeLimit: {
     noun: 'file',
-    outcome: 'over the size limit',
+    outcome: 'left out: over the size limit',
     cause: 'Too large for the size limit',
   },
   excludedByRule: { noun: 'file', outcome: 'left out by the rule', cause: 'Left out by the rule' },
@@ -40,6 +40,12 @@ export function groupWarnings(warnings: readonly ArchiveWarning[]) {
   }).filter(({ members }) => members.length > 0);
 }
 
-export function describeWarning({ reason, renamedPath }: ArchiveWarning): string {
-  return renamedPath === null ? WARNING_TEXT[reason].cause : `Saved as ${renamedPath}`;
+export function describeWarning({ path, reason, renamedPath }: ArchiveWarning) {
+  const directoryNames = path.split('/');
+  const name = directoryNames.pop() ?? path;
+  const details = [
+    directoryNames.length > 0 && `In ${directoryNames.join(' › ')}`,
+    renamedPath !== null && `Saved as ${renamedPath.slice(renamedPath.lastIndexOf('/') + 1)}`,
+  ].filter(Boolean);
+  return { name, description: details.join(' · ') || WARNING_TEXT[reason].cause };
 }

@@ -83,7 +83,11 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
           {isComplete ? 'Your ZIP is ready' : describePhase(progress)}
         </Text>
       </View>
-      {progress.phase !== 'queued' && <CurrentFileCard {...progress} />}
+      {progress.phase !== 'queued' && (
+        <View aria-hidden={isComplete} style={isComplete && layout.invisible}>
+          <CurrentFileCard {...progress} />
+        </View>
+      )}
     </View>
   );
 }
@@ -109,7 +113,7 @@ function describePhase({ phase, remainingMs }: JobProgress): string {
     case 'queued':
       return 'Waiting for another build to finish';
     case 'waiting':
-      return 'Waiting';
+      return "Waiting for another build's large file";
     case 'preparing':
       return 'Preparing';
     case 'verifying':

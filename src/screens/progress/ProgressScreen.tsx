@@ -38,6 +38,7 @@ function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
   const { appLifecycle, archiveService, buildService } = useServices();
   const { isMotionEnabled } = useTheme();
   const { status } = useSnapshot(job);
+  const isQueued = useSnapshot(job.progress).phase === 'queued';
   const isFocused = useIsFocused();
   const [cancelBuild, isCancelling] = useAction(() => buildService.cancelBuild(archive.id));
 
@@ -56,11 +57,15 @@ function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
   }, [archive.id, archiveService, isFocused, isMotionEnabled, status]);
 
   if (status === 'failed' || status === 'cancelled')
-    return <UnfinishedBuildScreen jobId={archive.id} job={job} />;
+    return <UnfinishedBuildScreen archive={archive} job={job} />;
   return (
     <Screen
       header={
-        <StackHeader title="Building" exitKind="minimize" onExit={() => showTab('/recents')} />
+        <StackHeader
+          title={status === 'ready' ? 'Done' : isQueued ? 'Queued' : 'Building'}
+          exitKind="minimize"
+          onExit={() => showTab('/recents')}
+        />
       }
       footer={
         <Button
@@ -69,6 +74,7 @@ function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
           isBusy={isCancelling}
           isDisabled={status === 'ready'}
           onPress={cancelBuild}
+          style={status === 'ready' && layout.invisible}
         />
       }
     >
@@ -78,16 +84,15 @@ function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
           liveProgress={job.progress}
           isComplete={status === 'ready'}
         />
-        <PriorityOffer job={job} />
+        {isQueued && <PriorityOffer />}
       </ScrollView>
     </Screen>
   );
 }
 
-function PriorityOffer({ job }: { job: BuildJob }) {
-  const { phase } = useSnapshot(job.progress);
+function PriorityOffer() {
   const { planStatus } = useEntitlement();
-  if (phase !== 'queued' || planStatus === 'active') return null;
+  if (planStatus === 'active') return null;
   return (
     <RowGroup>
       <NavigationRow

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import type { Archive } from '@/archives/Archive';
 import type { BuildJob } from '@/archives/build/BuildJob';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
@@ -13,17 +14,17 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { describeOversizedFiles } from '../common/describeOversizedFiles';
 
-export function UnfinishedBuildScreen({ jobId, job }: { jobId: string; job: BuildJob }) {
+export function UnfinishedBuildScreen({ archive, job }: { archive: Archive; job: BuildJob }) {
   const { buildService } = useServices();
   const { confirmLabel, ...messageProps } = describeOutcome(job);
   useAnnouncement(`${messageProps.title}. ${messageProps.message}`);
   const [retryBuild, isRetrying] = useAction(async () => {
-    router.setParams({ jobId: await buildService.retryBuild(jobId) });
+    router.setParams({ jobId: await buildService.retryBuild(archive.id) });
   });
 
   return (
     <Screen
-      header={<StackHeader />}
+      header={<StackHeader title={archive.name} />}
       footer={
         <>
           {confirmLabel !== undefined && (

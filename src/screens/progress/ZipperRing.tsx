@@ -17,16 +17,23 @@ import { useTheme } from '@/ui/theme/ThemeProvider';
 const VIEW_BOX = '-150 -150 300 300';
 const RING_RADIUS = 122;
 const TOOTH_COUNT = 84;
+const SLIDER_HALF_WIDTH_IN_TEETH = 2.4;
 const CLOSED_TOOTH = { offset: 3.5, length: 12 };
 const OPEN_TOOTH = { offset: 12, length: 7 };
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Draws radial teeth that sit alternately outside and inside the ring, clockwise from the top. */
-function createTeethPath(startIndex: number, endIndex: number, tooth: typeof OPEN_TOOTH): string {
+function createTeethPath(fraction: number, side: 'closed' | 'open'): string {
   'worklet';
+  const tooth = side === 'closed' ? CLOSED_TOOTH : OPEN_TOOTH;
+  const sliderIndex = fraction * TOOTH_COUNT;
   let path = 'M0 0';
-  for (let index = startIndex; index < endIndex; index += 1) {
+  for (let index = 0; index < TOOTH_COUNT; index += 1) {
+    const distance = Math.abs(index - sliderIndex);
+    const isUnderSlider = Math.min(distance, TOOTH_COUNT - distance) < SLIDER_HALF_WIDTH_IN_TEETH;
+    const toothSide = index < sliderIndex ? 'closed' : 'open';
+    if (isUnderSlider || toothSide !== side) continue;
     const angle = (2 * Math.PI * index) / TOOTH_COUNT;
     const radius =
       RING_RADIUS + (index % 2 === 0 ? tooth.offset : -tooth.offset) - tooth.length / 2;
@@ -55,10 +62,10 @@ export function ZipperRing({ fraction, size, children }: ZipperRingProps) {
   }, [animatedFraction, fraction]);
 
   const closedTeethProps = useAnimatedProps(() => ({
-    d: createTeethPath(0, Math.round(animatedFraction.get() * TOOTH_COUNT), CLOSED_TOOTH),
+    d: createTeethPath(animatedFraction.get(), 'closed'),
   }));
   const openTeethProps = useAnimatedProps(() => ({
-    d: createTeethPath(Math.round(animatedFraction.get() * TOOTH_COUNT), TOOTH_COUNT, OPEN_TOOTH),
+    d: createTeethPath(animatedFraction.get(), 'open'),
   }));
   const sliderStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${animatedFraction.get() * 360}deg` }],
@@ -81,16 +88,7 @@ export function ZipperRing({ fraction, size, children }: ZipperRingProps) {
       </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, sliderStyle]}>
         <Svg width={size} height={size} viewBox={VIEW_BOX}>
-          <Rect
-            x={-19}
-            y={-RING_RADIUS - 16}
-            width={38}
-            height={32}
-            rx={12}
-            fill={colors.accent}
-            stroke={colors.background}
-            strokeWidth={3}
-          />
+          <Rect x={-19} y={-RING_RADIUS - 16} width={38} height={32} rx={12} fill={colors.accent} />
           <Rect
             x={-7}
             y={-RING_RADIUS - 4.5}

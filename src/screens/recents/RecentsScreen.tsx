@@ -1,15 +1,18 @@
 import { isToday } from 'date-fns/isToday';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { Archive } from '@/archives/Archive';
 import { AnimatedList } from '@/ui/AnimatedList';
 import { ArchiveGlyph } from '@/ui/ArchiveGlyph';
+import { DownloadIcon } from '@/ui/icons';
 import { useSizeClass } from '@/ui/layout';
 import { TabHeader } from '@/ui/screen/headers';
 import { Footer, Screen } from '@/ui/screen/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { StateView } from '@/ui/StateView';
+import { SCREEN_MARGIN } from '@/ui/theme/metrics';
 
 import { ArchiveCard } from '../archive/ArchiveCard';
 import { useArchiveActions } from '../archive/useArchiveActions';
@@ -23,7 +26,9 @@ export function RecentsScreen() {
   const { isWide } = useSizeClass();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedArchive = isWide
-    ? (archives.find(({ id }) => id === selectedId) ?? archives[0])
+    ? (archives.find(({ id }) => id === selectedId) ??
+      archives.find(({ status }) => status === 'ready') ??
+      archives[0])
     : undefined;
 
   function openArchive({ id, status }: Archive) {
@@ -34,6 +39,9 @@ export function RecentsScreen() {
 
   const sidePane = selectedArchive && (
     <>
+      <View style={{ paddingHorizontal: SCREEN_MARGIN }}>
+        <SectionHeader title="Preview" />
+      </View>
       <ArchiveDetail archive={selectedArchive} />
       {selectedArchive.status === 'ready' && (
         <Footer>
@@ -46,7 +54,7 @@ export function RecentsScreen() {
     <Screen isTab header={<TabHeader title="Recents" />} sidePane={sidePane}>
       {archives.length === 0 ? (
         <StateView
-          illustration={<ArchiveGlyph height={96} isMuted />}
+          illustration={<ArchiveGlyph height={96} />}
           title="No archives yet"
           message="Every ZIP you build is kept here, ready to export again."
           action={{ label: 'Add files', onPress: () => router.navigate('/') }}
@@ -66,7 +74,7 @@ export function RecentsScreen() {
                 <ArchiveCard
                   archive={archive}
                   actions={actions}
-                  exportLabel="Re-download"
+                  exportButton={{ label: 'Re-download', icon: DownloadIcon }}
                   isSelected={selectedArchive && archive === selectedArchive}
                   onPress={() => openArchive(archive)}
                 />

@@ -5,13 +5,12 @@ import { sumBy } from 'remeda';
 import { formatBytes, formatCount } from '@/common/format';
 import type { EntitlementState } from '@/purchases/EntitlementService';
 import { AnimatedList } from '@/ui/AnimatedList';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { CheckIcon, ShareIcon, TicketIcon } from '@/ui/icons';
-import { layout } from '@/ui/layout';
+import { CheckIcon, ShareIcon } from '@/ui/icons';
 import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
 import { Message } from '@/ui/StateView';
+import { Text } from '@/ui/Text';
 import { CARD_GAP } from '@/ui/theme/metrics';
 
 import { ArchiveCard } from '../archive/ArchiveCard';
@@ -47,6 +46,9 @@ export function ResultsScreen() {
               onPress={() => actions.exportArchive(nextArchive, 'shareSheet')}
             />
           )}
+          <Text variant="caption" align="center">
+            {describePrice(lockedCount, entitlement)}
+          </Text>
           <StartNewZipButton />
         </>
       }
@@ -55,17 +57,12 @@ export function ResultsScreen() {
         data={archives}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <View style={[layout.stack, { marginBottom: CARD_GAP }]}>
+          <View style={{ gap: 20, marginVertical: CARD_GAP }}>
             <Message
               icon={CheckIcon}
               tone="success"
               title={`${formatCount(archives.length, 'ZIP is', 'ZIPs are')} ready`}
               message={`${formatCount(fileCount, 'file')} · ${formatBytes(totalBytes)}. Each ZIP opens on its own.`}
-            />
-            <Banner
-              tone="accent"
-              icon={TicketIcon}
-              title={describePrice(lockedCount, entitlement)}
             />
             <WarningsBanner archiveId={jobId} scope="build" />
           </View>
@@ -74,7 +71,7 @@ export function ResultsScreen() {
           <ArchiveCard
             archive={archive}
             actions={actions}
-            exportLabel="Export"
+            exportButton={{ label: 'Export', icon: ShareIcon }}
             onPress={() => router.navigate(`/preview/${archive.id}`)}
           />
         )}

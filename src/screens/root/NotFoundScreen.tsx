@@ -8,7 +8,7 @@ export function NotFoundScreen() {
       icon={UnlinkIcon}
       tone="neutral"
       title="This link doesn't work"
-      message="It may be incomplete. Copy the link again from Shortcuts in Settings."
+      message="Part of it may be missing or mistyped."
       action={OPEN_STAGING_ACTION}
     />
   );

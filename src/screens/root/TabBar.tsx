@@ -20,10 +20,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isWide, isExtraWide } = useSizeClass();
 
   const sidebarStyle: ViewStyle = {
-    width: insets.left + (isExtraWide ? 212 : 88),
+    width: insets.left + (isExtraWide ? 224 : 88),
     gap: 4,
     paddingTop: insets.top + 16,
     paddingLeft: insets.left + (isExtraWide ? 16 : 12),
+    paddingRight: isExtraWide ? 12 : 0,
     backgroundColor: colors.background,
   };
   const bottomBarStyle: ViewStyle = {

@@ -31,7 +31,7 @@ export function ExtensionField({ label, list, wasSubmitted }: ExtensionFieldProp
   }
 
   return (
-    <View style={{ gap: 2 }}>
+    <View style={{ gap: isAdding ? 4 : 2, marginBottom: isAdding ? 8 : 0 }}>
       <Text variant="caption">{label}</Text>
       <View style={layout.wrappingRow}>
         {list.addedExtensions.map((extension) => (

@@ -14,6 +14,7 @@ import { useOpenSheet } from '@/ui/sheet/SheetProvider';
 import { useAction } from '@/ui/useAction';
 
 import { SizeSheet } from '../common/SizeSheet';
+import { createExampleName } from '../presets/PresetSheet';
 
 const MAX_SIZE_CHOICES = [
   { value: null, label: 'No limit' },
@@ -48,7 +49,7 @@ export function OutputRows({ output, onChange }: OutputRowsProps) {
     const choices = presets.map(({ id, label, pattern }) => ({
       value: id,
       label,
-      description: pattern,
+      description: createExampleName(pattern),
     }));
     const result = await openSheet<Partial<RuleOutput> | 'manage'>((submit) => (
       <>

@@ -55,7 +55,7 @@ function describeEntitlement({ credits, plan, planStatus }: EntitlementState) {
       return { title, detail: 'Reconnect to confirm your plan' };
     case 'active':
       return plan === 'weekly'
-        ? { title: 'Weekly unlimited', detail: 'Renews until you cancel' }
+        ? { title: 'Weekly unlimited', detail: 'Manage it in your store account' }
         : { title: 'Lifetime unlimited', detail: 'Every export and tool, for good' };
   }
 }

@@ -14,7 +14,7 @@ import { EmptyStaging } from '../staging/EmptyStaging';
 import { useAddSources } from '../staging/useAddSources';
 
 const OPEN_SHORTCUTS_ACTION = {
-  label: 'Open Shortcuts',
+  label: 'See my shortcuts',
   onPress: () => router.replace('/shortcuts'),
 };
 

@@ -26,7 +26,7 @@ export function ShortcutSheet({
 
   return (
     <>
-      <SheetTitle title="New shortcut" description="Choose the rule that its link applies." />
+      <SheetTitle title="New shortcut" description="Choose a rule for this shortcut." />
       <ChoiceList
         choices={rules.map(({ id, name }) => ({ value: id, label: name }))}
         selectedValue={ruleId}

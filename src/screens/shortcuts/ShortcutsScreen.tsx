@@ -113,7 +113,7 @@ function ShortcutRow({ shortcut: { id, label }, ruleName, isLocked }: ShortcutRo
       icon={hasRule ? LinkIcon : UnlinkIcon}
       tone={hasRule ? 'accent' : 'danger'}
       label={label}
-      description={hasRule ? `Applies ${ruleName}` : 'Its rule was deleted'}
+      description={hasRule ? `Rule: ${ruleName}` : 'Its rule was deleted'}
     >
       {!isLocked && hasRule && (
         <IconButton icon={CopyIcon} label={`Copy link for ${label}`} onPress={copyLink} />

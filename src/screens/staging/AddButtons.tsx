@@ -25,12 +25,12 @@ const PHOTO_ACCESS_NOTICES = {
   denied: {
     tone: 'warning',
     title: 'Allow photo access',
-    description: 'Open Settings to let the app add your photos and videos.',
+    description: "Open your device's settings to add photos and videos.",
   },
   limited: {
     tone: 'accent',
     title: 'Photo access is limited',
-    description: 'The app gets only the photos you choose. Open Settings to change this.',
+    description: "You can change this in your device's settings.",
   },
 } as const;
 
@@ -106,5 +106,5 @@ export function AddButtons({
 
 const styles = StyleSheet.create({
   largeButton: { gap: 10, paddingVertical: 18, borderRadius: RADII.card },
-  compactButton: { flexDirection: 'row', gap: 6, minHeight: 46, borderRadius: 14 },
+  compactButton: { flexDirection: 'row', gap: 5, minHeight: 46, borderRadius: 14 },
 });

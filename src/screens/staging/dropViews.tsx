@@ -31,11 +31,7 @@ export function DropHighlight() {
   const colorStyle = { borderColor: colors.accent, backgroundColor: colors.accentBackground };
   return (
     <View style={[styles.dashedFrame, styles.highlight, colorStyle]}>
-      <Message
-        icon={ImportIcon}
-        title="Drop to add"
-        message="Files keep their names and contents."
-      />
+      <Message icon={ImportIcon} title="Drop to add" message="Let go to stage these files." />
     </View>
   );
 }
@@ -53,6 +49,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     marginHorizontal: SCREEN_MARGIN,
+    marginBottom: CARD_GAP,
     pointerEvents: 'none',
   },
 });

@@ -64,6 +64,7 @@ export function useAddSources() {
   const [lastKind, setLastKind] = useState<PickerKind | null>(null);
   const [openPicker, isPicking] = useAction((kind: PickerKind) => {
     setLastKind(kind);
+    if (kind !== 'photos') setPhotoAccess('full');
     if (kind === 'files') return addFiles(pickers.pickFiles(), 'file');
     return kind === 'photos' ? addPhotos() : addDirectory();
   });

@@ -40,7 +40,7 @@ export function Row({
       accessibilityHint={description}
       {...accessibilityProps}
       onPress={() => onPress()}
-      style={[layout.row, styles.row]}
+      style={[layout.row, styles.row, accessibilityProps.disabled && { opacity: 0.55 }]}
     >
       {RowIcon && (
         <RowIcon size={20} color={isDestructive ? colors.danger : colors.textSecondary} />

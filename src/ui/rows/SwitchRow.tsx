@@ -14,22 +14,18 @@ interface SwitchRowProps extends RowContent {
 /** A row that is one switch, so that the whole row is its target. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const { colors, motionDurationMs } = useTheme();
-  const thumbStyle = useAnimatedStyle(() => {
-    const timing = { duration: motionDurationMs };
-    return {
-      transform: [
-        { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, timing) },
-        { scale: withTiming(isOn ? 1 : 0.75, timing) },
-      ],
-    };
-  });
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motionDurationMs }) },
+    ],
+  }));
   return (
     <Row {...rowProps} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.surfaceMuted }]}>
+      <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.track }]}>
         <Animated.View
           style={[
             styles.thumb,
-            { backgroundColor: isOn ? colors.onAccent : colors.textSecondary },
+            { backgroundColor: isOn ? colors.onAccent : '#FFFFFF' },
             thumbStyle,
           ]}
         />
@@ -40,5 +36,5 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
 
 const styles = StyleSheet.create({
   track: { width: 51, height: 31, padding: 2, borderRadius: 16 },
-  thumb: { width: 27, height: 27, borderRadius: 14 },
+  thumb: { width: 27, height: 27, borderRadius: 14, boxShadow: '0 1px 3px #00000040' },
 });

@@ -22,9 +22,18 @@ interface ScreenProps {
   sidePane?: ReactNode;
   /** True for a tab, whose tab bar or sidebar already covers one safe-area edge. */
   isTab?: boolean;
+  /** True for short content, whose footer should not sit far below it on a tall tablet. */
+  isForm?: boolean;
 }
 
-export function Screen({ header, children, footer, sidePane, isTab = false }: ScreenProps) {
+export function Screen({
+  header,
+  children,
+  footer,
+  sidePane,
+  isTab = false,
+  isForm = false,
+}: ScreenProps) {
   const { colors } = useTheme();
   const { isWide } = useSizeClass();
   const insets = useSafeAreaInsets();
@@ -38,11 +47,11 @@ export function Screen({ header, children, footer, sidePane, isTab = false }: Sc
   return (
     <View
       testID="screen"
-      style={[layout.fill, safeAreaPadding, { backgroundColor: colors.background }]}
+      style={[styles.screen, safeAreaPadding, { backgroundColor: colors.background }]}
     >
-      <View style={[layout.fill, !sidePane && styles.column]}>
+      <View style={[layout.fill, !isTab && styles.column, isWide && isForm && styles.form]}>
         {header}
-        <View style={styles.panes}>
+        <View style={[styles.panes, !sidePane && styles.column]}>
           <View style={layout.fill}>
             <View style={layout.fill}>
               <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
@@ -82,8 +91,10 @@ export function ScrollContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'center' },
   column: { alignSelf: 'center', width: '100%', maxWidth: FORM_WIDTH + 2 * SCREEN_MARGIN },
+  form: { maxHeight: 800 },
   panes: { flex: 1, flexDirection: 'row' },
-  sidePane: { width: '48%', maxWidth: 520, marginLeft: -8 },
+  sidePane: { width: '48%', maxWidth: 420, marginLeft: -8 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import {
   BackHandler,
+  Keyboard,
   Platform,
   Pressable,
   ScrollView,
@@ -19,13 +20,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { layout, useSizeClass } from '../layout';
-import { FORM_WIDTH, RADII } from '../theme/metrics';
+import { IconButton } from '../IconButton';
+import { XIcon } from '../icons';
+import { useSizeClass } from '../layout';
+import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
-const HANDLE_AREA_HEIGHT = 28;
+const HANDLE_AREA_HEIGHT = 32;
 
 interface SheetFrameProps {
   isClosing: boolean;
@@ -89,7 +92,8 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
         <Pressable
           role="button"
           aria-label="Close sheet"
-          onPress={onDismiss}
+          // A tap that was meant to put the keyboard away must not discard what was typed.
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())}
           style={StyleSheet.absoluteFill}
         />
         <GestureDetector gesture={dragGesture}>
@@ -102,8 +106,10 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
               panelStyle,
             ]}
           >
-            <View style={[layout.center, { height: HANDLE_AREA_HEIGHT }]}>
-              <View style={[styles.handle, { backgroundColor: colors.textSecondary }]} />
+            <View style={styles.handleArea}>
+              {!isWide && (
+                <View style={[styles.handle, { backgroundColor: colors.textSecondary }]} />
+              )}
             </View>
             <ScrollView
               scrollEnabled={isScrollable}
@@ -114,6 +120,11 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
             >
               {children}
             </ScrollView>
+            {isWide && (
+              <View style={styles.closeButton}>
+                <IconButton icon={XIcon} label="Close dialog" onPress={onDismiss} />
+              </View>
+            )}
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
@@ -125,8 +136,10 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: '#00000094' },
   placement: { flex: 1, alignItems: 'center' },
-  panel: { flexShrink: 1, width: '100%', maxWidth: FORM_WIDTH, borderRadius: RADII.sheet },
+  panel: { flexShrink: 1, width: '100%', maxWidth: 460, borderRadius: RADII.sheet },
   dockedPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', paddingTop: 8 },
+  closeButton: { position: 'absolute', top: 6, right: 6 },
   handle: { width: 36, height: 5, borderRadius: 3, opacity: 0.35 },
   content: { gap: 16, paddingHorizontal: 20, paddingBottom: 16 },
 });

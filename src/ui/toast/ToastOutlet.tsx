@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     padding: 4,
     paddingLeft: 16,
     borderRadius: RADII.button,
-    boxShadow: '0 6px 20px #00000033',
   },
   message: { flex: 1, marginVertical: 8 },
   action: { paddingHorizontal: 12 },
