@@ -45,7 +45,7 @@ module.exports = {
       setupFilesAfterEnv: [SETUP_FILE],
       transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
     },
-    createPhoneProject('ios', iosPreset),
+    { ...createPhoneProject('ios', iosPreset), testPathIgnorePatterns: ['\\.android\\.test\\.'] },
     createPhoneProject('android', androidPreset),
   ],
 };
