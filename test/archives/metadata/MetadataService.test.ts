@@ -29,8 +29,6 @@ beforeEach(async () => {
   archive = await buildArchive(device);
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 async function readEntryTimes() {
   const { entries } = await readArchive(device, archive);
   return entries.map(({ lastModDate }) => lastModDate.getTime());
