@@ -13,7 +13,6 @@ export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-che
 export { default as CircleMinusIcon } from 'lucide-react-native/icons/circle-minus';
 export { default as CircleXIcon } from 'lucide-react-native/icons/circle-x';
 export { default as ClapperboardIcon } from 'lucide-react-native/icons/clapperboard';
-export { default as ClockIcon } from 'lucide-react-native/icons/clock';
 export { default as CloudOffIcon } from 'lucide-react-native/icons/cloud-off';
 export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
@@ -29,7 +28,6 @@ export { default as FolderDownIcon } from 'lucide-react-native/icons/folder-down
 export { default as FolderOpenIcon } from 'lucide-react-native/icons/folder-open';
 export { default as FolderPlusIcon } from 'lucide-react-native/icons/folder-plus';
 export { default as FolderTreeIcon } from 'lucide-react-native/icons/folder-tree';
-export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
 export { default as HistoryIcon } from 'lucide-react-native/icons/history';
 export { default as HourglassIcon } from 'lucide-react-native/icons/hourglass';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';
@@ -43,7 +41,6 @@ export { default as LinkIcon } from 'lucide-react-native/icons/link';
 export { default as ListChecksIcon } from 'lucide-react-native/icons/list-checks';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LockOpenIcon } from 'lucide-react-native/icons/lock-open';
-export { default as MessageSquareTextIcon } from 'lucide-react-native/icons/message-square-text';
 export { default as MusicIcon } from 'lucide-react-native/icons/music';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';

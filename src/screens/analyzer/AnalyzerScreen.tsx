@@ -6,15 +6,15 @@ import { formatBytes } from '@/common/format';
 import { AnimatedList } from '@/ui/AnimatedList';
 import { Card } from '@/ui/Card';
 import { ChartBarDecreasingIcon } from '@/ui/icons';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { StateView } from '@/ui/StateView';
 import { Text } from '@/ui/Text';
 
 import { OPEN_STAGING_ACTION } from '../common/MessageScreen';
 import { useStaging } from '../common/useStaging';
-import { DuplicateRow, listDuplicateRows } from './duplicateRows';
+import { DuplicateRow, listDuplicateRows } from './DuplicateRow';
 import { DuplicateSearchStatus } from './DuplicateSearchStatus';
 import { LargestItemsChart } from './LargestItemsChart';
 import { useDuplicateSearch } from './useDuplicateSearch';

@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { getCategoryColor } from '@/ui/theme/colors';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
-import { useRemoveSources } from '../common/useStaging';
+import { useRemoveSources } from '../common/useRemoveSources';
 
 const MAX_ROW_COUNT = 10;
 const BAR_THICKNESS = 10;

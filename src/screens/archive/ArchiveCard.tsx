@@ -18,7 +18,7 @@ import { CARD_GAP, CARD_PADDING } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import { Touchable } from '@/ui/Touchable';
 
-import { useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
 import { ArchiveMenuButton } from './ArchiveMenuButton';
 import { formatShortDate } from './formatArchiveDate';
 import { ProtectedBadge } from './ProtectedBadge';

@@ -4,7 +4,8 @@ import { Button } from '@/ui/Button';
 import { PlusIcon } from '@/ui/icons';
 import { showTab } from '@/ui/navigation';
 
-import { useRemoveSources, useStaging } from '../common/useStaging';
+import { useRemoveSources } from '../common/useRemoveSources';
+import { useStaging } from '../common/useStaging';
 
 export function StartNewZipButton() {
   const { items } = useStaging();

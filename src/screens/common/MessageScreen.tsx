@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 
 import { showTab } from '@/ui/navigation';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { LoadingView, StateView } from '@/ui/StateView';
 
 export const OPEN_STAGING_ACTION = { label: 'Go to Staging', onPress: () => showTab('/') };

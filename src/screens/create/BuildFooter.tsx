@@ -20,7 +20,7 @@ import type { AsyncValue } from '@/ui/useAsyncValue';
 import type { SizeEstimate } from '@/zip/ZipEngine';
 
 import { describeOversizedFiles } from '../common/describeOversizedFiles';
-import { useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
 import {
   describeEmptyPlan,
   describeEstimate,

@@ -5,7 +5,7 @@ import { EyeOffIcon, ImageIcon, KeyRoundIcon, RulerIcon, SlidersHorizontalIcon }
 import { NavigationRow } from '@/ui/rows/NavigationRow';
 import { SwitchRow } from '@/ui/rows/SwitchRow';
 
-import { useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
 import type { CreateForm } from './useCreateForm';
 import { PHOTO_SIZE_CHOICES, type OptionSheets } from './useOptionSheets';
 

@@ -6,7 +6,8 @@ import { LockIcon } from '@/ui/icons';
 import { ArchiveNotFoundScreen } from '../archive/ArchiveNotFoundScreen';
 import { useArchive } from '../archive/useArchives';
 import { MessageScreen } from '../common/MessageScreen';
-import { showPaywall, useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
+import { showPaywall } from '../paywall/usePaywall';
 import { MetadataEditor } from './MetadataEditor';
 
 export function MetadataScreen() {

@@ -2,7 +2,8 @@ import { formatCount } from '@/common/format';
 import { Chip } from '@/ui/Chip';
 import { InfinityIcon, TicketIcon } from '@/ui/icons';
 
-import { showPaywall, useEntitlement } from './usePaywall';
+import { useEntitlement } from './useEntitlement';
+import { showPaywall } from './usePaywall';
 
 export function BalanceChip() {
   const { credits, planStatus } = useEntitlement();

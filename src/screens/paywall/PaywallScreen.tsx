@@ -13,8 +13,8 @@ import { Card } from '@/ui/Card';
 import { Pill } from '@/ui/Chip';
 import { CloudOffIcon, TicketIcon, WifiOffIcon } from '@/ui/icons';
 import { useSizeClass } from '@/ui/layout';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen, ScrollContent } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { Message } from '@/ui/StateView';
 import { useAsyncValue } from '@/ui/useAsyncValue';
 
@@ -22,7 +22,7 @@ import { BenefitList, PaywallHero } from './PaywallHero';
 import { parsePaywallReason, PAYWALL_REASONS } from './paywallReasons';
 import { getPurchaseLabel, ProductCard, ProductPlaceholders } from './ProductCard';
 import { useCheckout } from './useCheckout';
-import { useEntitlement } from './usePaywall';
+import { useEntitlement } from './useEntitlement';
 
 const ACTIVE_PLAN_HEADING = { title: "You're unlimited", pitch: 'Your plan includes:' };
 

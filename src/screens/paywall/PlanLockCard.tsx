@@ -7,28 +7,7 @@ import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
-import { showPaywall, useEntitlement } from './usePaywall';
-
-type LockedTool = 'rules' | 'shortcuts';
-
-/** Explains why the user's saved rules or shortcuts are locked. Null while a plan is active. */
-export function usePlanLock(tool: LockedTool) {
-  const { planStatus } = useEntitlement();
-  if (planStatus === 'active') return null;
-  const onPress = () => showPaywall(tool);
-  if (planStatus === 'verificationRequired') {
-    return {
-      title: 'Reconnect to confirm your plan',
-      message: `Your ${tool} are kept. Go online once and they unlock again.`,
-      action: { label: 'Confirm my plan', onPress },
-    };
-  }
-  return {
-    title: planStatus === 'expired' ? 'Your weekly plan has ended' : 'You have no unlimited plan',
-    message: `Your ${tool} are kept. Go unlimited to use or edit them again.`,
-    action: { label: 'See plans', onPress },
-  };
-}
+import { usePlanLock, type LockedTool } from './usePlanLock';
 
 export function PlanLockCard({ tool }: { tool: LockedTool }) {
   const { colors } = useTheme();

@@ -1,14 +1,10 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
-import { useSnapshot } from 'valtio';
 
 import { useServices } from '@/services/ServicesContext';
 
 import type { PaywallReason } from './paywallReasons';
-
-export function useEntitlement() {
-  return useSnapshot(useServices().entitlementService.state);
-}
+import { useEntitlement } from './useEntitlement';
 
 export function showPaywall(reason: PaywallReason): void {
   router.navigate({ pathname: '/paywall', params: { reason } });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { createPresetName } from '@/archives/build/createPresetName';
 import { PATTERN_TOKENS, validatePattern, type NamePreset } from '@/rules/NamePreset';
 import { validateLabel } from '@/rules/validateLabel';
 import { useServices } from '@/services/ServicesContext';
@@ -13,17 +12,14 @@ import { useSheetForm } from '@/ui/sheet/useSheetForm';
 import { Text } from '@/ui/Text';
 import { FieldError, TextField } from '@/ui/TextField';
 
+import { createExampleName } from './createExampleName';
+
 const TOKEN_LABELS: Record<string, string> = {
   '{date}': 'Date',
   '{time}': 'Time',
   '{count}': 'File count',
   '{first}': 'First item',
 };
-
-export function createExampleName(pattern: string): string {
-  const firstItem = { displayName: 'Floor plan.pdf', category: 'document' } as const;
-  return `${createPresetName(pattern, { firstItem, fileCount: 12, nowMs: Date.now() })}.zip`;
-}
 
 /** Edits `preset`, or creates one when it is null. */
 export function PresetSheet({

@@ -8,15 +8,16 @@ import { RowGroup } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { LockIcon, PencilIcon, PlusIcon, TagIcon, TrashIcon } from '@/ui/icons';
 import { ITEM_ROW_INSET, ItemRow } from '@/ui/rows/ItemRow';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen, ScrollContent } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useOpenSheet } from '@/ui/sheet/SheetProvider';
 import { useConfirmDeletion } from '@/ui/sheet/useConfirm';
 import { useAction } from '@/ui/useAction';
 
 import { usePaywall } from '../paywall/usePaywall';
-import { createExampleName, PresetSheet } from './PresetSheet';
+import { createExampleName } from './createExampleName';
+import { PresetSheet } from './PresetSheet';
 
 export function PresetsScreen() {
   const { ruleService } = useServices();

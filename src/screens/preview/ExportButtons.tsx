@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 
 import { StartNewZipButton } from '../archive/StartNewZipButton';
 import type { ArchiveActions } from '../archive/useArchiveActions';
-import { useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
 
 const CREDIT_PRICE_TEXT = 'Uses 1 credit. Exporting it again is free.';
 

@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { IconButton } from '@/ui/IconButton';
 import { TrashIcon } from '@/ui/icons';
 import { navigateBack } from '@/ui/navigation';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 
 import { ArchiveNotFoundScreen } from '../archive/ArchiveNotFoundScreen';
 import { useArchiveActions } from '../archive/useArchiveActions';

@@ -9,8 +9,8 @@ import { CardSegment } from '@/ui/Card';
 import { CircleCheckIcon, TriangleAlertIcon } from '@/ui/icons';
 import { CategoryTile } from '@/ui/IconTile';
 import { layout } from '@/ui/layout';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 

@@ -12,14 +12,15 @@ import { ZapIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { showTab } from '@/ui/navigation';
 import { NavigationRow } from '@/ui/rows/NavigationRow';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import { useAction } from '@/ui/useAction';
 
 import { getResultHref } from '../archive/getResultHref';
 import { useArchive } from '../archive/useArchives';
-import { showPaywall, useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
+import { showPaywall } from '../paywall/usePaywall';
 import { ProgressDisplay } from './ProgressDisplay';
 import { UnfinishedBuildScreen } from './UnfinishedBuildScreen';
 

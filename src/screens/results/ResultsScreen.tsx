@@ -7,8 +7,8 @@ import type { EntitlementState } from '@/purchases/EntitlementService';
 import { AnimatedList } from '@/ui/AnimatedList';
 import { Button } from '@/ui/Button';
 import { CheckIcon, ShareIcon } from '@/ui/icons';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 import { Message } from '@/ui/StateView';
 import { Text } from '@/ui/Text';
 import { CARD_GAP } from '@/ui/theme/metrics';
@@ -18,7 +18,7 @@ import { ArchiveNotFoundScreen } from '../archive/ArchiveNotFoundScreen';
 import { StartNewZipButton } from '../archive/StartNewZipButton';
 import { useArchiveActions } from '../archive/useArchiveActions';
 import { useArchives } from '../archive/useArchives';
-import { useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
 import { WarningsBanner } from '../preview/WarningsBanner';
 
 /** The archives of a build that made several, with the price of exporting them. */

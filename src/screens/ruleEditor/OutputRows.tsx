@@ -14,7 +14,7 @@ import { useOpenSheet } from '@/ui/sheet/SheetProvider';
 import { useAction } from '@/ui/useAction';
 
 import { SizeSheet } from '../common/SizeSheet';
-import { createExampleName } from '../presets/PresetSheet';
+import { createExampleName } from '../presets/createExampleName';
 
 const MAX_SIZE_CHOICES = [
   { value: null, label: 'No limit' },

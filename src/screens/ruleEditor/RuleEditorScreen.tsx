@@ -6,7 +6,7 @@ import { LockIcon, SlidersHorizontalIcon } from '@/ui/icons';
 import { showTab } from '@/ui/navigation';
 
 import { MessageScreen } from '../common/MessageScreen';
-import { usePlanLock } from '../paywall/PlanLockCard';
+import { usePlanLock } from '../paywall/usePlanLock';
 import { RuleForm } from './RuleForm';
 
 export function RuleEditorScreen() {

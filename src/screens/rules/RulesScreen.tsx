@@ -9,8 +9,8 @@ import { RowGroup } from '@/ui/Card';
 import { LockIcon, PlusIcon, SlidersHorizontalIcon, TagIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { NavigationRow } from '@/ui/rows/NavigationRow';
-import { TabHeader } from '@/ui/screen/headers';
 import { Screen, ScrollContent } from '@/ui/screen/Screen';
+import { TabHeader } from '@/ui/screen/TabHeader';
 import { StateView } from '@/ui/StateView';
 import { useAction } from '@/ui/useAction';
 

@@ -10,7 +10,8 @@ import { layout, useSizeClass } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
-import { showPaywall, useEntitlement } from '../paywall/usePaywall';
+import { useEntitlement } from '../paywall/useEntitlement';
+import { showPaywall } from '../paywall/usePaywall';
 
 export function PurchaseStatusCard() {
   const { colors } = useTheme();

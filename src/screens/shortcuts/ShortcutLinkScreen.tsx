@@ -3,13 +3,13 @@ import { useSnapshot } from 'valtio';
 
 import { useServices } from '@/services/ServicesContext';
 import { LockIcon, UnlinkIcon } from '@/ui/icons';
-import { StackHeader } from '@/ui/screen/headers';
 import { Screen } from '@/ui/screen/Screen';
+import { StackHeader } from '@/ui/screen/StackHeader';
 
 import { MessageScreen } from '../common/MessageScreen';
 import { useStaging } from '../common/useStaging';
 import { CreateScreen } from '../create/CreateScreen';
-import { usePlanLock } from '../paywall/PlanLockCard';
+import { usePlanLock } from '../paywall/usePlanLock';
 import { EmptyStaging } from '../staging/EmptyStaging';
 import { useAddSources } from '../staging/useAddSources';
 

@@ -16,7 +16,7 @@ import { useTheme } from '@/ui/theme/ThemeProvider';
 import { Touchable } from '@/ui/Touchable';
 
 import { FileThumbnail } from '../common/FileThumbnail';
-import { useRemoveSources } from '../common/useStaging';
+import { useRemoveSources } from '../common/useRemoveSources';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 

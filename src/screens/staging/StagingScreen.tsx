@@ -10,12 +10,13 @@ import { Button } from '@/ui/Button';
 import { CardSegment } from '@/ui/Card';
 import { ChartBarDecreasingIcon } from '@/ui/icons';
 import { layout, useSizeClass } from '@/ui/layout';
-import { TabHeader } from '@/ui/screen/headers';
 import { Footer, Screen } from '@/ui/screen/Screen';
+import { TabHeader } from '@/ui/screen/TabHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { LoadingView } from '@/ui/StateView';
 
-import { useRemoveSources, useStaging } from '../common/useStaging';
+import { useRemoveSources } from '../common/useRemoveSources';
+import { useStaging } from '../common/useStaging';
 import { BalanceChip } from '../paywall/BalanceChip';
 import { AddButtons } from './AddButtons';
 import { DropHighlight, DropHint } from './dropViews';

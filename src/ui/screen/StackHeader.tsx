@@ -28,7 +28,7 @@ export function StackHeader({
   children,
 }: StackHeaderProps) {
   return (
-    <View style={[layout.row, styles.stackHeader]}>
+    <View style={[layout.row, styles.header]}>
       <IconButton {...EXIT_BUTTONS[exitKind]} isRaised onPress={onExit} />
       <View style={layout.fill}>
         {title !== undefined && (
@@ -42,20 +42,7 @@ export function StackHeader({
   );
 }
 
-export function TabHeader({ title, children }: { title: string; children?: ReactNode }) {
-  return (
-    <View style={[layout.splitRow, styles.tabHeader]}>
-      <Text role="heading" variant="screenTitle" style={styles.tabTitle}>
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  stackHeader: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   accessory: { minWidth: MIN_TARGET_SIZE },
-  tabHeader: { paddingHorizontal: SCREEN_MARGIN + 4, paddingTop: 12, paddingBottom: 8 },
-  tabTitle: { paddingVertical: 2 },
 });

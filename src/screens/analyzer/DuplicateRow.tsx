@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { CARD_GAP, CARD_PADDING } from '@/ui/theme/metrics';
 
 import { FileThumbnail } from '../common/FileThumbnail';
-import { useRemoveSources } from '../common/useStaging';
+import { useRemoveSources } from '../common/useRemoveSources';
 
 interface DuplicateRowProps {
   group: DuplicateGroup;
