@@ -3,7 +3,7 @@ import { ZipError } from './ZipError';
 // Within these limits every size, offset and count fits its field, so no archive needs ZIP64.
 export const MAX_TOTAL_BYTES = 4_000_000_000;
 /** Exclusive: a file must be smaller than this. */
-export const MAX_FILE_BYTES = 4_000_000_000;
+const MAX_FILE_BYTES = 4_000_000_000;
 export const MAX_COMMENT_BYTES = 65_535;
 const MAX_ENTRY_COUNT = 65_534;
 const MAX_DIRECTORY_DEPTH = 64;

@@ -1,5 +1,7 @@
 import { partition } from 'remeda';
 
+import { isContentUri } from '@/common/uri';
+
 import { assertWithinSizeLimits } from '../limits';
 import type { ManifestFile } from '../manifest/BuildManifest';
 import { createSmallerPhoto, shouldResize } from '../photos/createSmallerPhoto';
@@ -62,8 +64,9 @@ async function prepareFile(
   const sourceBytes = content.sizeBytes;
   const isEditedSinceScan = sourceBytes !== source.sizeBytes;
   if (isEditedSinceScan) assertWithinSizeLimits([{ name: source.name, sizeBytes: sourceBytes }]);
-  // The scanned time comes first: a picker's copy of a file has only the time of copying.
-  const modifiedAtMs = (isEditedSinceScan ? content : source).modifiedAtMs ?? startedAtMs;
+  // A file:// source may be a picker's copy, whose own time is the time of copying.
+  const hasOwnTime = isEditedSinceScan || isContentUri(source.uri);
+  const modifiedAtMs = (hasOwnTime ? content : source).modifiedAtMs ?? startedAtMs;
   const original = { file, content, entryPath: file.path, modifiedAtMs, sourceBytes };
   if (!shouldResize(source.name, options.photoSize)) return original;
 

@@ -52,10 +52,8 @@ export async function predictRatios(
     await forEachTimeSliced(group.files, (file) => ratios.set(file, groupRatio));
     for (const { file } of samples) {
       const ownSamples = samples.filter((sample) => sample.file === file);
-      ratios.set(
-        file,
-        meanBy(ownSamples, ({ ratio }) => ratio),
-      );
+      const ownRatio = meanBy(ownSamples, ({ ratio }) => ratio);
+      ratios.set(file, ownRatio);
     }
   }
   return ratios;

@@ -9,6 +9,7 @@ import { SourceError, throwAsSourceError } from './SourceError';
 import type { SourceFile } from './SourceNode';
 
 const MAX_COPY_ATTEMPTS = 2;
+const ENCODED_BACKSLASH = '%5C';
 
 /** A source's bytes at a `file://` URI, with the size and time that they had when it was resolved. */
 export interface LocalFile extends FileInfo {
@@ -17,13 +18,16 @@ export interface LocalFile extends FileInfo {
   isTemporary: boolean;
 }
 
-/** Reads the source's current state. Copies a `content://` source, which native code cannot open. */
+/** Reads the source's current state. Copies a source that the native library cannot take. */
 export async function resolveLocalFile(
   workspace: Workspace,
   source: SourceFile,
   onCopyStart?: (copyUri: string) => void,
 ): Promise<LocalFile> {
-  if (isContentUri(source.uri)) return copyContentSource(workspace, source, onCopyStart);
+  // Android's library takes a name that ends with a backslash for a directory, and never encrypts it.
+  if (isContentUri(source.uri) || source.uri.endsWith(ENCODED_BACKSLASH)) {
+    return createVerifiedCopy(workspace, source, onCopyStart);
+  }
   const { sizeBytes, modifiedAtMs } = await getSourceInfo(workspace.fileSystem, source.uri);
   return { uri: source.uri, sizeBytes, modifiedAtMs, isTemporary: false };
 }
@@ -40,7 +44,7 @@ export async function releaseLocalFile(fileSystem: FileSystem, file: LocalFile):
 }
 
 /** Queries the provider once, after the copy. Only a source that differs from its scan costs more. */
-async function copyContentSource(
+async function createVerifiedCopy(
   workspace: Workspace,
   source: SourceFile,
   onCopyStart?: (copyUri: string) => void,
@@ -53,10 +57,11 @@ async function copyContentSource(
     await copySource(workspace, source, uri);
     const infoAfterCopy = await getSourceInfo(fileSystem, source.uri);
     if (isSameVersion(infoBeforeCopy, infoAfterCopy)) {
-      const copyInfo = await getExistingFileInfo(fileSystem, uri);
+      const { sizeBytes } = await getExistingFileInfo(fileSystem, uri);
       // A longer copy is complete: a provider that does not know a size reports 0.
-      if (copyInfo.sizeBytes >= infoAfterCopy.sizeBytes)
-        return { ...copyInfo, uri, isTemporary: true };
+      if (sizeBytes >= infoAfterCopy.sizeBytes) {
+        return { uri, sizeBytes, modifiedAtMs: infoAfterCopy.modifiedAtMs, isTemporary: true };
+      }
       await throwIfStorageFull(fileSystem);
       throw new SourceError('unreadable');
     }
@@ -79,6 +84,11 @@ async function copySource(
         cause: error,
         requiredBytes: source.sizeBytes,
       });
+    }
+    if (hasErrorCode(error, 'FILE_NOT_FOUND')) {
+      // A provider also gives this error for a document that it cannot open, such as when offline.
+      await getSourceInfo(workspace.fileSystem, source.uri);
+      throw new SourceError('unreadable', error);
     }
     throwAsSourceError(error);
   }

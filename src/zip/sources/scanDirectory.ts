@@ -8,7 +8,8 @@ import { ZipError } from '../ZipError';
 import { sortByName } from './sortByName';
 import type { SourceDirectory, SourceNode } from './SourceNode';
 
-const LINK_CYCLE_REPETITION_COUNT = 8;
+const MIN_LINK_CYCLE_DEPTH = 16;
+const MIN_LINK_CYCLE_REPETITION_COUNT = 2;
 
 /** Reads a directory tree. Rejects when `root` cannot be read or the tree exceeds a limit. */
 export async function scanDirectory(
@@ -58,11 +59,14 @@ export async function scanDirectory(
 
 /**
  * The operating system follows at most 32 or 40 links in one path, so a cycle of symbolic links
- * never reaches the depth limit. It ends at an unreadable child whose name fills its own path.
+ * never reaches the depth limit. It ends at a deep, unreadable child whose name recurs in its path.
  */
 function assertNoLinkCycle(unreadableName: string, ancestorNames: string[]): void {
   const repetitionCount = ancestorNames.filter((name) => name === unreadableName).length;
-  if (repetitionCount >= LINK_CYCLE_REPETITION_COUNT) {
+  if (
+    ancestorNames.length >= MIN_LINK_CYCLE_DEPTH &&
+    repetitionCount >= MIN_LINK_CYCLE_REPETITION_COUNT
+  ) {
     throw new ZipError(
       'DIRECTORY_TOO_DEEP',
       `unreadable child "${unreadableName}" occurs ${repetitionCount} times in its own path`,

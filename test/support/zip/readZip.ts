@@ -7,9 +7,13 @@ export function readArchiveBytes(archive) {
   return readFileSync(fileURLToPath(archive.uri));
 }
 
+export function readZip(archive, password) {
+  return readZipBytes(readArchiveBytes(archive), password);
+}
+
 /** Reads an archive with zip.js, which checks each CRC or authentication code. */
-export async function readZip(archive, password) {
-  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(readArchiveBytes(archive))), {
+export async function readZipBytes(archiveBytes, password) {
+  const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(archiveBytes)), {
     useWebWorkers: false,
     checkSignature: true,
     password,

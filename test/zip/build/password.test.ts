@@ -59,6 +59,18 @@ describe.each(['android-aes256', 'ios-aes256'])('a protected archive from %s', (
   });
 });
 
+describe('a source whose name ends with a backslash', () => {
+  it("reaches the native library under a name that Android's does encrypt", async () => {
+    const harness = createEngineHarness({ 'a\\': 'a' });
+
+    await harness.buildArchives({ password });
+
+    expect(harness.nativeRequests).toMatchObject([
+      { sourceUris: [expect.stringMatching(/\.copy$/)] },
+    ]);
+  });
+});
+
 describe('a native library that ignores the password', () => {
   it('fails the build', async () => {
     const harness = createFixtureHarness(readFixture('ios-level6.zip'));

@@ -71,6 +71,20 @@ describe('a content:// source whose copy ends early', () => {
   });
 });
 
+describe('a content:// source that its provider lists but cannot open', () => {
+  it('is reported as unreadable', async () => {
+    const harness = createEngineHarness(FILES, { scheme: 'content' });
+    const manifest = await harness.createManifest();
+    harness.hooks.beforeFileSystemCall = ({ method, uri }) => {
+      if (method === 'copyFile' && uri === manifest.files[1].source.uri) {
+        throw new PlatformError('FILE_NOT_FOUND', 'java.io.FileNotFoundException: File is virtual');
+      }
+    };
+
+    await expectOnlySecondFileOmitted(await harness.buildArchives({ manifest }), 'unreadable');
+  });
+});
+
 describe('during the native call, a source', () => {
   it('that vanishes is reported as missing', async () => {
     const harness = createEngineHarness(FILES);

@@ -1,5 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 
+import { sumBy } from 'remeda';
+
 import {
   createNumberedFiles,
   createRandomContent,
@@ -18,6 +20,13 @@ const MIXED_FILES = {
 
 const countSamples = (harness) =>
   harness.nativeRequests.flatMap((request) => request.sourceUris).length;
+
+function createPhotoHarness() {
+  const photos = createNumberedFiles(30, () => createRandomContent(10_000), 'jpg');
+  const harness = createEngineHarness(photos);
+  harness.hooks.resizePhoto = jest.fn(async () => 'x'.repeat(1000));
+  return harness;
+}
 
 describe('estimateSize', () => {
   it.each(['file', 'content'])(
@@ -44,7 +53,7 @@ describe('estimateSize', () => {
 
       const { archives } = await harness.buildArchives({ level: 'store', ...options });
       expect(estimate).toEqual({
-        sizeBytes: archives.reduce((total, archive) => total + archive.sizeBytes, 0),
+        sizeBytes: sumBy(archives, (archive) => archive.sizeBytes),
         archiveCount: archives.length,
         oversizedFiles: [],
       });
@@ -63,10 +72,7 @@ describe('estimateSize', () => {
   });
 
   it('accounts for smaller photos', async () => {
-    const harness = createEngineHarness(
-      createNumberedFiles(30, () => createRandomContent(10_000), 'jpg'),
-    );
-    harness.hooks.resizePhoto = async () => 'x'.repeat(1000);
+    const harness = createPhotoHarness();
 
     const estimate = await harness.estimateSize({ photoSize: 'small' });
 
@@ -75,16 +81,22 @@ describe('estimateSize', () => {
     );
   });
 
-  it('resizes only a few photos, once', async () => {
-    const harness = createEngineHarness(
-      createNumberedFiles(30, () => createRandomContent(10_000), 'jpg'),
-    );
-    harness.hooks.resizePhoto = jest.fn(async () => 'x');
+  it('resizes only a few photos', async () => {
+    const harness = createPhotoHarness();
 
     await harness.estimateSize({ photoSize: 'small' });
-    await harness.estimateSize({ photoSize: 'small', level: 'fast' });
 
     expect(harness.hooks.resizePhoto).toHaveBeenCalledTimes(4);
+  });
+
+  it('resizes no photo again when another option changes', async () => {
+    const harness = createPhotoHarness();
+    await harness.estimateSize({ photoSize: 'small' });
+    harness.hooks.resizePhoto.mockClear();
+
+    await harness.estimateSize({ photoSize: 'small', level: 'fast' });
+
+    expect(harness.hooks.resizePhoto).not.toHaveBeenCalled();
   });
 
   it.each([1, 600])(

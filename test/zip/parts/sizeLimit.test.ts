@@ -15,6 +15,11 @@ const OVERSIZED_FILES = {
   'c.bin': createRandomContent(990),
 };
 
+async function listSourceUris(harness) {
+  const { files } = await harness.createManifest();
+  return new Set(files.map((file) => file.source.uri));
+}
+
 describe('a build with a size limit', () => {
   it.each([
     ['one archive at exactly the limit', 0, 1],
@@ -65,9 +70,7 @@ describe('a build with a size limit', () => {
 
   it('leaves out only those skippable files that cannot fit', async () => {
     const harness = createEngineHarness(OVERSIZED_FILES);
-    const skippableUris = new Set(
-      (await harness.createManifest()).files.map((file) => file.source.uri),
-    );
+    const skippableUris = await listSourceUris(harness);
 
     const { warnings } = await harness.buildArchives({ sizeLimitBytes: 1000, skippableUris });
 
@@ -79,9 +82,7 @@ describe('a build with a size limit', () => {
 
   it('says so when skipping leaves no file', async () => {
     const harness = createEngineHarness(TWO_FILES);
-    const skippableUris = new Set(
-      (await harness.createManifest()).files.map((file) => file.source.uri),
-    );
+    const skippableUris = await listSourceUris(harness);
 
     await expect(
       harness.buildArchives({ sizeLimitBytes: 500, skippableUris }),

@@ -93,11 +93,23 @@ describe('scanDirectory', () => {
     await expect(harness.scanSources()).rejects.toMatchObject({ code: 'DIRECTORY_TOO_DEEP' });
   });
 
-  it('refuses a cycle of symbolic links', async () => {
-    const harness = createEngineHarness({ 'a/b.txt': '' });
-    symlinkSync(harness.getSourcePath(), harness.getSourcePath('a/parent'), 'junction');
+  it.each([1, 2, 6])('refuses a cycle of %d symbolic links', async (linkCount) => {
+    const harness = createEngineHarness(
+      Object.fromEntries(times(linkCount, (index) => [`${index}/a.txt`, ''])),
+    );
+    for (let index = 0; index < linkCount; index += 1) {
+      const targetPath = harness.getSourcePath(`${(index + 1) % linkCount}`);
+      symlinkSync(targetPath, harness.getSourcePath(`${index}/link${index}`), 'junction');
+    }
 
     await expect(harness.scanSources()).rejects.toMatchObject({ code: 'DIRECTORY_TOO_DEEP' });
+  });
+
+  it("does not take a dangling link with its ancestors' name for a cycle", async () => {
+    const harness = createEngineHarness({ 'lib/lib/a.txt': '' });
+    symlinkSync(harness.getSourcePath('missing'), harness.getSourcePath('lib/lib/lib'), 'junction');
+
+    expect(listPaths(await harness.scanSources())).toEqual(['sources/lib/lib/a.txt']);
   });
 
   it('reads 65,534 entries', async () => {
