@@ -4,6 +4,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { joinUri } from '@/common/uri';
+import { MIN_ASYNC_DELETION_BYTES } from '@/device/files/deletionThreshold';
 import type {
   DirectoryChild,
   FileInfo,
@@ -22,8 +23,8 @@ const ERROR_CODES: Partial<Record<string, PlatformErrorCode>> = {
 };
 
 /**
- * Real files beneath `rootDirectoryPath`. As on a phone, every call blocks the JavaScript thread
- * except a copy or a deletion.
+ * Real files beneath `rootDirectoryPath`. Every call that blocks the JavaScript thread on a phone
+ * does so here. A copy, and the deletion of a directory or a large file, do not.
  */
 export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
   const createStorageDirectory = (name: string) => {
@@ -61,7 +62,7 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
         if (fs.existsSync(destinationPath)) throw new Error(`${destinationUri} already exists`);
         fs.renameSync(fileURLToPath(sourceUri), destinationPath);
       }),
-    deleteFile: (uri) => mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true })),
+    deleteFile: (uri) => mapErrors(() => deleteFile(fileURLToPath(uri))),
     deleteDirectory: (uri) =>
       mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true, recursive: true })),
     getFreeSpaceBytes: () =>
@@ -70,6 +71,12 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
         return bavail * bsize;
       }),
   };
+}
+
+async function deleteFile(filePath: string): Promise<void> {
+  const sizeBytes = fs.statSync(filePath, { throwIfNoEntry: false })?.size ?? 0;
+  if (sizeBytes < MIN_ASYNC_DELETION_BYTES) fs.rmSync(filePath, { force: true });
+  else await fs.promises.rm(filePath, { force: true });
 }
 
 async function listDirectory(directoryUri: string): Promise<DirectoryChild[]> {

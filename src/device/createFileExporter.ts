@@ -1,4 +1,6 @@
 import { shareAsync } from 'expo-sharing';
+import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
 
 import type { FileExporter } from '@/platform/FileExporter';
 import { PlatformError } from '@/platform/PlatformError';
@@ -7,26 +9,35 @@ import { readFileInfo } from './files/readFileInfo';
 import { saveToDirectory } from './files/saveToDirectory';
 import { callNative } from './nativeErrors';
 
-// iOS refuses a sheet while another is appearing, and never settles a refused call. The guard
-// expires so that one such call cannot block every later one.
 const SHEET_PRESENTATION_MS = 2_000;
 
+/**
+ * iOS never settles a call whose sheet it refused to present, and gives no other sign of it. So the
+ * wait ends once a sheet would be up: it is modal, so nothing can edit or delete the file under it.
+ */
+async function presentSheet(fileUri: string): Promise<void> {
+  const dismissal = shareAsync(fileUri, { mimeType: 'application/zip' });
+  if (Platform.OS !== 'ios') return dismissal;
+  await pTimeout(dismissal, { milliseconds: SHEET_PRESENTATION_MS, message: false });
+}
+
 export function createFileExporter(): FileExporter {
-  let presentationEndsAtMs = 0;
+  let isPresenting = false;
 
   async function openShareSheet(fileUri: string): Promise<void> {
-    if (Date.now() < presentationEndsAtMs) {
+    // iOS refuses a sheet while another is appearing.
+    if (isPresenting) {
       throw new PlatformError('SHARE_FAILED', `Another sheet is opening; fileUri is ${fileUri}`);
     }
     // Android opens the sheet for a missing file too.
     if (!readFileInfo(fileUri)) {
       throw new PlatformError('FILE_NOT_FOUND', `fileUri ${fileUri} does not exist`);
     }
-    presentationEndsAtMs = Date.now() + SHEET_PRESENTATION_MS;
+    isPresenting = true;
     try {
-      await shareAsync(fileUri, { mimeType: 'application/zip' });
+      await presentSheet(fileUri);
     } finally {
-      presentationEndsAtMs = 0;
+      isPresenting = false;
     }
   }
 

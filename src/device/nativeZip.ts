@@ -1,12 +1,9 @@
-import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { cancel, EncryptionMethods, zip, zipWithPassword } from 'react-native-zip-archive';
 
 import type { NativeZip, NativeZipRequest } from '@/platform/NativeZip';
-import { PlatformError } from '@/platform/PlatformError';
 
-import { callNative } from './nativeErrors';
-
-const FULL_DISK_THRESHOLD_BYTES = 4_000_000;
+import { assertStorageNotFull, callNativeWrite } from './storageFull';
 
 /** The library strips `file://` but does not percent-decode. */
 function decodePath(fileUri: string): string {
@@ -28,14 +25,9 @@ async function writeArchive({ sourceUris, outputUri, deflateLevel, password }: N
 
 async function zipFiles(request: NativeZipRequest): Promise<void> {
   const description = `zipFiles(${request.outputUri})`;
-  try {
-    await callNative('NATIVE_ZIP_FAILED', description, () => writeArchive(request));
-  } catch (error) {
-    // iOS reports every failure as "unable to zip".
-    const freeBytes = Paths.availableDiskSpace;
-    if (freeBytes >= FULL_DISK_THRESHOLD_BYTES) throw error;
-    throw new PlatformError('STORAGE_FULL', `${description} left ${freeBytes} free bytes`, error);
-  }
+  await callNativeWrite('NATIVE_ZIP_FAILED', description, () => writeArchive(request));
+  // iOS also reports success for an archive that a full disk truncated.
+  if (Platform.OS === 'ios') await assertStorageNotFull(description);
 }
 
 export const nativeZip: NativeZip = {

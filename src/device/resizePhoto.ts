@@ -3,7 +3,7 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 import { PlatformError } from '@/platform/PlatformError';
 
 import { fileSystem } from './fileSystem';
-import { callNative } from './nativeErrors';
+import { callNativeWrite } from './storageFull';
 
 const JPEG_QUALITY = 0.8;
 const JPEG_END_MARKER = [0xff, 0xd9];
@@ -19,7 +19,7 @@ export async function resizePhoto(
   });
   if (!image) return null;
   try {
-    return await callNative('IO_FAILED', description, () => saveJpeg(image));
+    return await callNativeWrite('IO_FAILED', description, () => saveJpeg(image));
   } finally {
     image.release();
   }

@@ -17,6 +17,7 @@ const nativeModule = {
 };
 NativeModules.RNBackgroundActions = nativeModule;
 const { default: BackgroundService } = require('react-native-background-actions');
+
 const { BackgroundTask } = require('@/device/BackgroundTask');
 
 const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');

@@ -6,6 +6,7 @@ NativeModules.WMDatabaseBridge = nativeModule;
 const { appSchema } = require('@nozbe/watermelondb');
 const { schemaMigrations } = require('@nozbe/watermelondb/Schema/migrations');
 const { default: logger } = require('@nozbe/watermelondb/utils/common/logger');
+
 const { createDatabaseAdapter } = require('@/device/createDatabaseAdapter');
 
 logger.silence();
@@ -21,12 +22,19 @@ async function openDatabase() {
   return { onSetUpError };
 }
 
-it('opens the named database without JSI', async () => {
+beforeEach(() => {
   nativeModule.initialize.mockResolvedValue({ code: 'ok' });
+});
 
+it('opens the database by its name', async () => {
   await openDatabase();
 
   expect(nativeModule.initialize.mock.lastCall).toContain('zip-file-compression');
+});
+
+it('does not use JSI', async () => {
+  await openDatabase();
+
   expect(nativeModule.initializeJSI).not.toHaveBeenCalled();
 });
 

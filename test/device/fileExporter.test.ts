@@ -2,6 +2,7 @@ import './support/mockFileSystem';
 
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { joinUri } from '@/common/uri';
 import { createFileExporter } from '@/device/createFileExporter';
@@ -25,7 +26,7 @@ let fileExporter;
 beforeEach(() => {
   nativeStorage.reset();
   nativeStorage.addFile(ARCHIVE_URI, 'archive');
-  shareAsync.mockReset();
+  shareAsync.mockReset().mockResolvedValue(undefined);
   fileExporter = createFileExporter();
 });
 afterEach(() => jest.restoreAllMocks());
@@ -35,8 +36,11 @@ describe('openShareSheet', () => {
 
   function openSheetThatNeverSettles() {
     shareAsync.mockReturnValueOnce(new Promise(() => undefined));
-    openSheet();
+    return openSheet();
   }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
 
   it('offers the file as a ZIP', async () => {
     await openSheet();
@@ -69,9 +73,23 @@ describe('openShareSheet', () => {
     expect(shareAsync).toHaveBeenCalledTimes(2);
   });
 
-  it('recovers from a call that never settles', async () => {
+  it.each([
+    ['ios', 'resolves, as it may have been refused', 1],
+    ['android', 'stays pending', 0],
+  ])('on %s, a call that does not settle %s', async (platform, _description, expectedCount) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const onResolved = jest.fn();
+    openSheetThatNeverSettles().then(onResolved);
+
+    await jest.runAllTimersAsync();
+
+    expect(onResolved).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('opens again after iOS refused a sheet', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     openSheetThatNeverSettles();
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5_000);
+    await jest.runAllTimersAsync();
 
     await openSheet();
 

@@ -1,13 +1,15 @@
 import './support/mockFileSystem';
 
 import { joinUri } from '@/common/uri';
+import { MIN_ASYNC_DELETION_BYTES } from '@/device/files/deletionThreshold';
 import { fileSystem } from '@/device/fileSystem';
 
-import { USABLE_SPACE_BYTES } from './support/expoFileSystem';
+import { PURGEABLE_BYTES } from './support/expoFileSystem';
 import {
   CACHE_URI,
   DOCUMENT_URI,
   DOWNLOADS_TREE_URI,
+  INBOX_URI,
   nativeStorage,
 } from './support/nativeStorage';
 
@@ -21,6 +23,18 @@ describe('getFileInfo', () => {
     nativeStorage.addFile(SOURCE_URI, 'abc', { modifiedAtMs: 5_000 });
 
     expect(await fileSystem.getFileInfo(SOURCE_URI)).toEqual({ sizeBytes: 3, modifiedAtMs: 5_000 });
+  });
+
+  it("returns the size of a symbolic link's target", async () => {
+    nativeStorage.addFile(SOURCE_URI, 'abc', { linkTargetPath: '../target.txt' });
+
+    expect(await fileSystem.getFileInfo(SOURCE_URI)).toHaveProperty('sizeBytes', 3);
+  });
+
+  it('returns the size of a file that cannot be opened', async () => {
+    nativeStorage.addFile(SOURCE_URI, 'abc', { isUnreadable: true });
+
+    expect(await fileSystem.getFileInfo(SOURCE_URI)).toHaveProperty('sizeBytes', 3);
   });
 
   it('reports a provider time of 0 as unknown', async () => {
@@ -116,13 +130,43 @@ describe.each(['copyFile', 'moveFile'])('the destination of %s', (method) => {
   });
 });
 
-it.each([
-  ['deleteFile', SOURCE_URI],
-  ['deleteDirectory', DOCUMENT_URI],
-])('%s deletes %s', async (method, uri) => {
+it.each(['createDirectory', 'createWriter'])(
+  '%s on a full disk is STORAGE_FULL',
+  async (method) => {
+    nativeStorage.writableBytes = 0;
+
+    await expect(fileSystem[method](OUTPUT_URI)).rejects.toHaveProperty('code', 'STORAGE_FULL');
+  },
+);
+
+describe.each([DOCUMENT_URI, INBOX_URI])('deleteFile in %s', (directoryUri) => {
+  const uri = `${directoryUri}/film.mov`;
+  const deleteFileOfSize = (sizeBytes) =>
+    fileSystem.deleteFile(nativeStorage.addFile(uri, Buffer.alloc(sizeBytes)));
+
+  it.each([1, MIN_ASYNC_DELETION_BYTES])('deletes a file of %d bytes', async (sizeBytes) => {
+    await deleteFileOfSize(sizeBytes);
+
+    expect(nativeStorage.listFileUris('file://')).toEqual([]);
+  });
+
+  it('does not block the JavaScript thread for a large file', async () => {
+    await deleteFileOfSize(MIN_ASYNC_DELETION_BYTES);
+
+    expect(nativeStorage.synchronouslyDeletedUris).toEqual([]);
+  });
+
+  it('does not use the native queue for a small file', async () => {
+    await deleteFileOfSize(MIN_ASYNC_DELETION_BYTES - 1);
+
+    expect(nativeStorage.synchronouslyDeletedUris).toEqual([uri]);
+  });
+});
+
+it('deleteDirectory deletes the files inside', async () => {
   nativeStorage.addFile(SOURCE_URI, 'abc');
 
-  await fileSystem[method](uri);
+  await fileSystem.deleteDirectory(DOCUMENT_URI);
 
   expect(nativeStorage.listFileUris(DOCUMENT_URI)).toEqual([]);
 });
@@ -135,6 +179,6 @@ it('createDirectory accepts an existing directory', async () => {
   await expect(fileSystem.createDirectory(CACHE_URI)).resolves.toBeUndefined();
 });
 
-it('getFreeSpaceBytes reports usable space, not raw free space', async () => {
-  expect(await fileSystem.getFreeSpaceBytes()).toBe(USABLE_SPACE_BYTES);
+it('getFreeSpaceBytes counts purgeable space, and no reserved block', async () => {
+  expect(await fileSystem.getFreeSpaceBytes()).toBe(nativeStorage.writableBytes + PURGEABLE_BYTES);
 });

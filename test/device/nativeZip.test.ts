@@ -59,7 +59,7 @@ it.each([
   [1_000_000_000, 'NATIVE_ZIP_FAILED'],
   [0, 'STORAGE_FULL'],
 ])('maps an unexplained failure with %d free bytes to %s', async (freeBytes, expectedCode) => {
-  nativeStorage.availableDiskSpace = freeBytes;
+  nativeStorage.writableBytes = freeBytes;
   nativeModule.zipFiles.mockRejectedValueOnce(createCodedError('ERR_ZIP', 'unable to zip'));
 
   await expect(zipFiles()).rejects.toHaveProperty('code', expectedCode);

@@ -10,6 +10,7 @@ import {
   CACHE_URI,
   createCodedError,
   DOWNLOADS_TREE_URI,
+  INBOX_URI,
   nativeStorage,
   SHARED_TREE_URI,
 } from './support/nativeStorage';
@@ -21,7 +22,6 @@ jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Current: 'current' },
 }));
 
-const INBOX_URI = 'file:///app/tmp/Inbox';
 const CANCELLED_RESULT = { canceled: true, assets: null };
 
 beforeEach(() => {
@@ -42,7 +42,7 @@ describe('pickFiles', () => {
     expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, copyToCacheDirectory: false });
   });
 
-  it('returns a content:// original without another provider query', async () => {
+  it('returns a content:// original', async () => {
     const uri = nativeStorage.addDocument(DOWNLOADS_TREE_URI, 'a.pdf', 'abc');
 
     const files = await pickDocuments({ uri, name: 'a.pdf', size: 3, lastModified: 9 });
@@ -50,6 +50,13 @@ describe('pickFiles', () => {
     expect(files).toEqual([
       { uri, name: 'a.pdf', sizeBytes: 3, modifiedAtMs: 9, isAppCopy: false, assetId: null },
     ]);
+  });
+
+  it("does not repeat the picker's provider queries", async () => {
+    const uri = nativeStorage.addDocument(DOWNLOADS_TREE_URI, 'a.pdf', 'abc');
+
+    await pickDocuments({ uri, name: 'a.pdf', size: 3, lastModified: 9 });
+
     expect(nativeStorage.providerQueryCount).toBe(0);
   });
 

@@ -4,7 +4,7 @@ import { copyAsync } from 'expo-file-system/legacy';
 import { isContentUri } from '@/common/uri';
 import { PlatformError } from '@/platform/PlatformError';
 
-import { deleteFile } from './deleteFile';
+import { deletePartialCopy } from './deleteFile';
 
 /** Copies to a new `file://` URI, and leaves no partial file when it rejects. */
 export async function copyFile(sourceUri: string, destinationUri: string): Promise<void> {
@@ -20,7 +20,7 @@ export async function copyFile(sourceUri: string, destinationUri: string): Promi
       await copyAsync({ from: sourceUri, to: destinationUri });
     }
   } catch (error) {
-    deleteFile(destinationUri);
+    deletePartialCopy(destinationUri);
     throw error;
   }
 }

@@ -3,6 +3,7 @@ import { File, FileMode } from 'expo-file-system';
 import type { FileReader, FileWriter } from '@/platform/FileSystem';
 
 import { callNative } from '../nativeErrors';
+import { callNativeWrite } from '../storageFull';
 
 export function openReader(uri: string): FileReader {
   // The default mode needs write access, and on Android creates a missing file.
@@ -23,7 +24,7 @@ export function createWriter(uri: string): FileWriter {
   const handle = file.open(FileMode.WriteOnly);
   return {
     writeBytes: (bytes) =>
-      callNative('IO_FAILED', `writeBytes(${uri})`, () => handle.writeBytes(bytes)),
+      callNativeWrite('IO_FAILED', `writeBytes(${uri})`, () => handle.writeBytes(bytes)),
     close: () => callNative('IO_FAILED', `close(${uri})`, () => handle.close()),
   };
 }

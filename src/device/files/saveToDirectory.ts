@@ -5,9 +5,9 @@ import { isContentUri, joinUri } from '@/common/uri';
 import { PlatformError } from '@/platform/PlatformError';
 
 import { hasNativeErrorCode } from '../nativeErrors';
-import { createTemporaryDirectory } from './cacheDirectories';
+import { createTemporaryDirectory } from './appStorage';
 import { copyFile } from './copyFile';
-import { deleteFile } from './deleteFile';
+import { deletePartialCopy } from './deleteFile';
 import { listChildNames } from './listChildNames';
 
 export async function saveToDirectory(
@@ -52,7 +52,7 @@ async function copyIntoDocumentTree(source: File, treeUri: string) {
     // With this code, the document belongs to another app, which created it after the check.
     if (hasNativeErrorCode(error, 'ERR_DESTINATION_ALREADY_EXISTS')) throw error;
     const partialUri = await findDocumentUri(treeUri, source.name);
-    if (partialUri) deleteFile(partialUri);
+    if (partialUri) deletePartialCopy(partialUri);
     throw error;
   }
   const savedUri = await findDocumentUri(treeUri, source.name);
@@ -72,7 +72,7 @@ async function findDocumentUri(treeUri: string, name: string): Promise<string | 
 function verifyOrDeleteCopy(source: File, copyUri: string): void {
   const copySizeBytes = new File(copyUri).size;
   if (copySizeBytes === source.size) return;
-  deleteFile(copyUri);
+  deletePartialCopy(copyUri);
   throw new PlatformError(
     'IO_FAILED',
     `copyUri ${copyUri} has ${copySizeBytes} bytes, expected ${source.size}`,

@@ -5,7 +5,7 @@ import { isContentUri, joinUri } from '@/common/uri';
 import type { PickedFile } from '@/platform/Pickers';
 import { PlatformError } from '@/platform/PlatformError';
 
-import { createTemporaryDirectory } from '../files/cacheDirectories';
+import { createTemporaryDirectory } from '../files/appStorage';
 import { copyFile } from '../files/copyFile';
 import { normalizeUri } from '../files/nativeUris';
 import { readFileInfo } from '../files/readFileInfo';

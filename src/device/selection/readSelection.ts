@@ -1,8 +1,10 @@
+import { Directory } from 'expo-file-system';
 import { deleteAsync } from 'expo-file-system/legacy';
 
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import type { PickedFile } from '@/platform/Pickers';
 
+import { deleteFile } from '../files/deleteFile';
 import { normalizeUri } from '../files/nativeUris';
 
 /** Reads every asset. When one fails, deletes all the copies, which no caller will receive. */
@@ -23,6 +25,8 @@ export async function readSelection<Asset extends { uri?: string }>(
   }
 }
 
-async function deleteAppCopy(uri: string | undefined): Promise<void> {
-  if (uri?.startsWith('file://')) await deleteAsync(normalizeUri(uri), { idempotent: true });
+async function deleteAppCopy(nativeUri: string | undefined): Promise<void> {
+  if (!nativeUri?.startsWith('file://')) return;
+  const uri = normalizeUri(nativeUri);
+  await (new Directory(uri).exists ? deleteAsync(uri, { idempotent: true }) : deleteFile(uri));
 }

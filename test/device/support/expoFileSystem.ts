@@ -1,8 +1,11 @@
 // expo-file-system and its legacy entry point, as their Kotlin and Swift sources behave.
 
+import { Platform } from 'react-native';
+
 import { CACHE_URI, createCodedError, DOCUMENT_URI, nativeStorage } from './nativeStorage';
 
-export const USABLE_SPACE_BYTES = 7_000_000_000;
+export const PURGEABLE_BYTES = Platform.OS === 'ios' ? 2_000_000_000 : 0;
+const RESERVED_BYTES = Platform.OS === 'android' ? 128_000_000 : 0;
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
@@ -30,7 +33,9 @@ export class File {
   }
 
   get size() {
-    return queryNode(this.uri, 2)?.bytes.length ?? null;
+    const node = queryNode(this.uri, 2);
+    if (Platform.OS === 'ios' && node?.linkTargetPath) return node.linkTargetPath.length;
+    return node?.bytes.length ?? null;
   }
 
   get lastModified() {
@@ -41,19 +46,25 @@ export class File {
 
   create() {
     if (this.exists) throw new Error('Unable to create file or directory: it already exists');
-    nativeStorage.addFile(this.uri, '');
+    if (nativeStorage.writableBytes > 0) nativeStorage.addFile(this.uri, '');
+    // iOS ignores the failure.
+    else if (Platform.OS === 'android') throw new Error('No space left on device');
   }
 
   delete() {
+    nativeStorage.synchronouslyDeletedUris.push(this.uri);
     nativeStorage.deleteTree(requireNode(this.uri).uri);
   }
 
   open(mode = 'rw') {
     const { uri } = this;
     const node = requireNode(uri);
-    if (node.isReadOnly && mode !== 'r') throw new Error('open failed: EACCES (Permission denied)');
+    if (node.isUnreadable || (node.isReadOnly && mode !== 'r')) {
+      throw new Error('open failed: EACCES (Permission denied)');
+    }
     return {
       offset: 0,
+      size: node.bytes.length,
       readBytes(length) {
         const bytes = new Uint8Array(node.bytes.subarray(this.offset, this.offset + length));
         this.offset += bytes.length;
@@ -72,7 +83,7 @@ export class File {
 
   async move(destination) {
     await this.copy(destination);
-    this.delete();
+    nativeStorage.deleteTree(this.uri);
   }
 
   private createCopyTarget(destination) {
@@ -104,6 +115,7 @@ export class Directory {
 
   create({ idempotent }) {
     if (this.exists && !idempotent) throw new Error('Unable to create: it already exists');
+    if (nativeStorage.writableBytes === 0) throw new Error('directory could not be created');
     nativeStorage.addNode(this.uri, { isDirectory: true });
   }
 
@@ -122,7 +134,7 @@ export const Paths = {
   cache: new Directory(CACHE_URI),
   document: new Directory(DOCUMENT_URI),
   get availableDiskSpace() {
-    return nativeStorage.availableDiskSpace;
+    return nativeStorage.writableBytes + RESERVED_BYTES;
   },
 };
 
@@ -146,10 +158,14 @@ export async function copyAsync({ from, to }) {
 }
 
 export async function deleteAsync(uri, { idempotent }) {
+  const isInAppStorage = uri.startsWith(CACHE_URI) || uri.startsWith(DOCUMENT_URI);
+  if (Platform.OS === 'ios' && !isInAppStorage && new File(uri).exists) {
+    throw new Error(`File '${uri}/..' is not writable`);
+  }
   if (!idempotent) requireNode(uri);
   nativeStorage.deleteTree(uri);
 }
 
 export async function getFreeDiskStorageAsync() {
-  return USABLE_SPACE_BYTES;
+  return nativeStorage.writableBytes + PURGEABLE_BYTES;
 }

@@ -2,6 +2,8 @@ import { Platform } from 'react-native';
 
 export const CACHE_URI = 'file:///app/cache';
 export const DOCUMENT_URI = 'file:///app/documents';
+/** Where the iOS document picker leaves its copies. */
+export const INBOX_URI = 'file:///app/tmp/Inbox';
 export const SHARED_TREE_URI =
   'content://com.android.externalstorage.documents/tree/primary%3ADocs';
 export const DOWNLOADS_TREE_URI =
@@ -11,7 +13,8 @@ export const DOWNLOADS_TREE_URI =
 class NativeStorage {
   nodes = new Map();
   providerQueryCount = 0;
-  availableDiskSpace = 0;
+  writableBytes = 0;
+  synchronouslyDeletedUris = [];
   /** 'diskFull' throws after a partial write; 'truncated' reports success after one. */
   writeFault = null;
   pickDirectory = jest.fn();
@@ -19,7 +22,8 @@ class NativeStorage {
   reset() {
     this.nodes.clear();
     this.providerQueryCount = 0;
-    this.availableDiskSpace = 9_000_000_000;
+    this.writableBytes = 9_000_000_000;
+    this.synchronouslyDeletedUris = [];
     this.writeFault = null;
     [CACHE_URI, DOCUMENT_URI, SHARED_TREE_URI, DOWNLOADS_TREE_URI].forEach((uri) =>
       this.addNode(uri, { isDirectory: true }),

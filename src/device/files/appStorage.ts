@@ -14,6 +14,11 @@ export function getLibraryCacheDirectoryUris(): string[] {
   );
 }
 
+/** True for a URI beneath the cache or document directory. */
+export function isInAppStorage(uri: string): boolean {
+  return uri.startsWith(Paths.cache.uri) || uri.startsWith(Paths.document.uri);
+}
+
 /** Creates an empty directory that the next launch deletes, and returns its URI. */
 export function createTemporaryDirectory(): string {
   const uri = joinUri(Paths.cache.uri, TEMPORARY_DIRECTORY_NAME, randomUUID());
