@@ -1,5 +1,7 @@
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { getNameKey } from '@/zip/manifest/entryNames';
+import { sortTimeSliced } from '@/zip/runtime/timeSlicing';
+import { getNaturalSortKey } from '@/zip/sources/sortByName';
 
 import type { ArchiveEntry } from './Archive';
 
@@ -31,12 +33,13 @@ export async function createEntryTree(entries: readonly ArchiveEntry[]): Promise
     return directory;
   }
 
-  // Creating every directory before any file lists directories first, without a sort.
-  for (const { path, isDirectory } of entries) {
+  // Creating every directory before any file lists directories first.
+  const sortedEntries = await sortTimeSliced(entries, ({ path }) => getNaturalSortKey(path));
+  for (const { path, isDirectory } of sortedEntries) {
     if (isTimeSliceExpired()) await yieldToEventLoop();
     getDirectory(isDirectory ? path : getParentPath(path));
   }
-  for (const entry of entries) {
+  for (const entry of sortedEntries) {
     if (isTimeSliceExpired()) await yieldToEventLoop();
     if (entry.isDirectory) continue;
     const file = createNode(entry.path, getDirectory(getParentPath(entry.path)), false);

@@ -1,8 +1,8 @@
 /** The two ways in which a file leaves the app. */
 export interface FileExporter {
   /**
-   * Offers the file under its base name. Resolves when the sheet closes, whether or not the user
-   * shared; rejects only when the sheet fails to open.
+   * Offers the file under its base name. Resolves whether or not the user shares, on iOS possibly
+   * while the sheet is still open. Rejects only when the sheet fails to open.
    */
   openShareSheet(fileUri: string): Promise<void>;
   /**

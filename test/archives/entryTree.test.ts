@@ -13,13 +13,24 @@ describe('createEntryTree', () => {
 
     expect(findNode(root, 'Trip')).toMatchObject({ originalBytes: 320, compressedBytes: 110 });
   });
+
+  it('sorts siblings by name, with numbers in numeric order', async () => {
+    const entries = ['IMG_10.jpg', 'notes.txt', 'img_2.jpg'].map((path) => ({
+      ...ENTRIES[0],
+      path,
+    }));
+
+    const { children } = await createEntryTree(entries);
+
+    expect(children.map(({ name }) => name)).toEqual(['img_2.jpg', 'IMG_10.jpg', 'notes.txt']);
+  });
 });
 
 describe('listVisibleNodes', () => {
   it.each([
-    [[], ['Trip', 'Empty', 'a.txt']],
-    [['Trip'], ['Trip', 'Trip/Day 1', 'Trip/b.txt', 'Empty', 'a.txt']],
-    [['Trip/Day 1'], ['Trip', 'Empty', 'a.txt']],
+    [[], ['Empty', 'Trip', 'a.txt']],
+    [['Trip'], ['Empty', 'Trip', 'Trip/Day 1', 'Trip/b.txt', 'a.txt']],
+    [['Trip/Day 1'], ['Empty', 'Trip', 'a.txt']],
   ])('lists directories before files with %j expanded', async (expandedPaths, expected) => {
     const nodes = listVisibleNodes(await createEntryTree(ENTRIES), new Set(expandedPaths));
 
