@@ -19,12 +19,13 @@ export function FileName({ name, variant = 'row', ...textProps }: { name: string
       </Text>
     );
   }
+  // An `accessible` wrapper would be a second TalkBack stop inside a row that is already one.
   return (
-    <View accessible aria-label={name} style={styles.line}>
-      <Text {...lineProps} style={layout.shrink}>
+    <View style={styles.line}>
+      <Text {...lineProps} aria-label={name} style={layout.shrink}>
         {name.slice(0, endingIndex).replace(/ $/, '\u00A0')}
       </Text>
-      <Text {...lineProps} style={styles.ending}>
+      <Text {...lineProps} aria-hidden style={styles.ending}>
         {name.slice(endingIndex)}
       </Text>
     </View>

@@ -27,8 +27,10 @@ export const layout = StyleSheet.create({
 export function useSizeClass() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    /** Tabs become a sidebar, and lists get a second pane. */
+    /** Tabs become a sidebar, and sheets become dialogs. */
     isWide: width >= 768,
+    /** Lists get a second pane. A phone in landscape is wide, but too short for one. */
+    isTablet: width >= 768 && height >= 500,
     /** The sidebar has room for labels beside its icons. */
     isExtraWide: width >= 1000,
     /** A small phone, or large text on any phone. */

@@ -1,13 +1,24 @@
-import { router } from 'expo-router';
+import { router, useNavigation, useRoute } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
+import { useCallback } from 'react';
 
-/** A screen that a link opened may have no screen beneath it. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+/**
+ * Returns a function that removes the calling screen from the stack. Unlike `router.back`, a
+ * repeated or late call removes no other screen.
+ */
+export function useCloseScreen(): () => void {
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  return useCallback(() => {
+    const stack = navigation.getState();
+    // A screen that a link opened may have no screen beneath it.
+    if (stack?.routes[0]?.key === routeKey) router.replace('/');
+    else navigation.dispatch({ ...StackActions.pop(), source: routeKey, target: stack?.key });
+  }, [navigation, routeKey]);
 }
 
-/** Shows a tab, closing any screens that are stacked above the tabs. */
+/** Shows a tab and closes the screens above it, in one action that a discard guard can prevent. */
 export function showTab(path: '/' | '/recents' | '/rules'): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(path);
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
 }

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { stageDirectory, stageFiles } from '../support/scenarios';
+import { pauseMethod } from '../support/screens/pauseMethod';
 import { readLatestArchive } from '../support/screens/readLatestArchive';
 import { launchPhone, renderApp } from '../support/screens/renderApp';
 import {
@@ -10,7 +11,6 @@ import {
   pressButton,
 } from '../support/screens/userActions';
 import { createNumberedFiles } from '../support/zip/content';
-import { createBarrier } from '../support/zip/createBarrier';
 
 let device;
 
@@ -63,14 +63,11 @@ it('builds without the copies inside a directory after "Keep one"', async () => 
 
 it('marks the list partial when hashing is cancelled', async () => {
   await stageFiles(device, { 'a.txt': 'same', 'b.txt': 'same' });
-  const barrier = createBarrier();
-  const { computeSha256 } = device.adapters.cryptography;
-  device.adapters.cryptography.computeSha256 = (bytes) =>
-    barrier.waitForRelease().then(() => computeSha256(bytes));
+  const resumeHashing = pauseMethod(device.adapters.cryptography, 'computeSha256');
   await renderApp(device, '/analyzer');
 
   await pressButton('Cancel');
-  barrier.release();
+  resumeHashing();
 
   await expectText('This list is partial');
 });

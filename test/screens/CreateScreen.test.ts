@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildArchive, buyProduct, createRule, stageFiles } from '../support/scenarios';
 import { readLatestArchive } from '../support/screens/readLatestArchive';
-import { launchPhone, renderApp } from '../support/screens/renderApp';
+import { flushUpdates, launchPhone, renderApp, setWindowSize } from '../support/screens/renderApp';
 import {
   buildAndPreview,
   doubleTapButton,
@@ -50,6 +50,15 @@ describe('the archive name', () => {
     await fillField('Archive name', 'taxes');
 
     await expectText('Will be saved as taxes (2).zip');
+  });
+
+  it('is spelled out beneath the field when large text makes it overflow', async () => {
+    setWindowSize({ width: 390, height: 844, fontScale: 2 });
+    await openCreateScreen();
+
+    await fillField('Archive name', 'Holiday photos');
+
+    await expectText('Will be saved as Holiday photos.zip');
   });
 
   it('disables Build while it is empty', async () => {
@@ -138,6 +147,16 @@ describe('applying a rule', () => {
     await buildAndPreview();
 
     expect((await readLatestArchive(device)).files).toEqual({ 'a.pdf': 'kept' });
+  });
+
+  it('builds without a rule that has since been deleted', async () => {
+    await applyRule({});
+    const { ruleService } = device.services;
+    await flushUpdates(() => ruleService.deleteRule(ruleService.state.rules[0].id));
+
+    await pressButton('Build');
+
+    await expectHeading('Preview');
   });
 
   it('says so when the rule leaves nothing', async () => {

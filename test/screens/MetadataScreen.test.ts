@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildArchive, buyProduct, stageDirectory } from '../support/scenarios';
+import { pauseMethod } from '../support/screens/pauseMethod';
 import { readLatestArchive } from '../support/screens/readLatestArchive';
 import { launchPhone, renderApp } from '../support/screens/renderApp';
 import {
@@ -111,6 +112,16 @@ describe('with a plan', () => {
     await fillField('Comment', 'é'.repeat(32_768));
 
     await expectText(/too long/);
+  });
+
+  it('does not offer to discard a save that is running', async () => {
+    pauseMethod(device.services.metadataService, 'editMetadata');
+    await fillField('Comment', 'Draft');
+    await pressButton('Save changes');
+
+    await pressButton('Close');
+
+    await expectText('Your changes are still being saved');
   });
 
   it('keeps the typed comment when saving fails', async () => {

@@ -129,6 +129,26 @@ describe('a saved rule', () => {
     await expectText('Up to 20 MB each');
   });
 
+  it('saves no preset that was deleted during the edit', async () => {
+    const { ruleService } = device.services;
+    await flushUpdates(() =>
+      ruleService.savePreset(null, { label: 'Invoices', pattern: '{date}' }),
+    );
+    await pressButton('Small files');
+    await pressButton('Name preset, None');
+    await selectOption('Invoices');
+    await pressButton('Name preset, Invoices');
+    await pressButton('My presets');
+    await pressButton('Delete Invoices');
+    await pressButton('Delete');
+    await pressButton('Back');
+
+    await pressButton('Save rule');
+    await findControl('heading', 'Rules');
+
+    expect(ruleService.state.rules).toMatchObject([{ presetId: null }]);
+  });
+
   it('can be deleted', async () => {
     await pressButton('Small files');
     await pressButton('Delete rule');

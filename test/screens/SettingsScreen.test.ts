@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
+import { ScreenStack } from 'react-native-screens';
 
 import { buildArchive, buyProduct, startBuild } from '../support/scenarios';
 import { flushUpdates, launchPhone, relaunchApp, renderApp } from '../support/screens/renderApp';
@@ -38,6 +39,13 @@ describe('appearance and comfort', () => {
     await selectOption('Dark');
 
     expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+  });
+
+  it('darkens the container that shows between screens in the dark theme', async () => {
+    await selectOption('Dark');
+
+    const stack = screen.UNSAFE_getAllByType(ScreenStack).at(-1);
+    expect(stack.props.nativeContainerStyle).toEqual({ backgroundColor: '#0C0D11' });
   });
 
   it('applies the accent', async () => {
@@ -101,6 +109,17 @@ describe('premium tools', () => {
     expect(
       await screen.findByRole('switch', { name: 'Background alerts', checked: true }),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps a row working after another row opened the Paywall at the same time', async () => {
+    await renderApp(device, '/settings');
+    const lockedRows = screen.getAllByLabelText(/, Premium$/);
+    await flushUpdates(() => lockedRows.forEach((row) => fireEvent.press(row)));
+    await pressButton('Close');
+
+    await pressButton('Background alerts, Premium');
+
+    await expectHeading("Know when it's ready");
   });
 
   it('links to the system settings when notifications are denied', async () => {

@@ -1,11 +1,13 @@
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { buyProduct, createRule, stageFiles } from '../support/scenarios';
+import { buyProduct, createRule, expirePlan, stageFiles } from '../support/scenarios';
 import { flushUpdates, launchPhone, renderApp } from '../support/screens/renderApp';
 import {
   expectHeading,
   expectLabel,
   expectText,
+  fillField,
   pickFiles,
   pressButton,
 } from '../support/screens/userActions';
@@ -95,6 +97,16 @@ describe("a shortcut's link", () => {
     await renderApp(device, linkPath);
 
     await expectHeading('Your weekly plan has ended');
+  });
+
+  it('keeps the typed name when the plan lapses', async () => {
+    await stageFiles(device, { 'a.pdf': 'text' });
+    await renderApp(device, linkPath);
+    await fillField('Archive name', 'Draft');
+
+    await flushUpdates(() => expirePlan(device));
+
+    expect(screen.getByLabelText('Archive name')).toHaveDisplayValue('Draft');
   });
 
   it('explains an unknown shortcut', async () => {

@@ -6,6 +6,7 @@ import {
   buyProduct,
   createRule,
   stageDirectory,
+  stageFiles,
   startBuild,
 } from '../support/scenarios';
 import { launchPhone, renderApp, setWindowSize } from '../support/screens/renderApp';
@@ -106,4 +107,14 @@ it('wraps the compression levels into two rows at 200% font scale', async () => 
   await openRoute('/create');
 
   expect(screen.getByRole('radio', { name: 'Normal' })).toHaveStyle({ flexBasis: '50%' });
+});
+
+it('makes a row with a long file name one stop for a screen reader', async () => {
+  const device = await launchPhone();
+  await stageFiles(device, { 'A report with a long name.txt': 'text' });
+
+  await renderApp(device);
+
+  const row = screen.getByLabelText(/TXT document/);
+  expect(row.findAll(({ type, props }) => type === 'View' && props.accessible)).toHaveLength(1);
 });

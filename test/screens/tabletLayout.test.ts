@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildArchive } from '../support/scenarios';
+import { buildArchive, stageFiles } from '../support/scenarios';
 import { launchPhone, renderApp, setWindowSize } from '../support/screens/renderApp';
 import { expectHeading, openTab, pressButton } from '../support/screens/userActions';
 
@@ -38,4 +38,14 @@ describe.each([
 
     expect(screen.getByTestId('bottom-bar')).toBeOnTheScreen();
   });
+});
+
+it('shows no second pane on a phone in landscape', async () => {
+  const device = await launchPhone();
+  await stageFiles(device, { 'a.txt': 'text' });
+  setWindowSize({ width: 844, height: 390 });
+
+  await renderApp(device);
+
+  expect(screen.queryByText('Largest items')).toBeNull();
 });

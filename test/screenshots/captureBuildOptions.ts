@@ -8,6 +8,8 @@ export async function captureBuildOptions(app, samples, captureScreen) {
     await app.fillField('Password', 'café');
     await captureScreen('create-password-sheet-error');
     await app.page.mouse.click(10, 10);
+    await captureScreen('create-password-sheet-discard');
+    await app.pressButton('Discard');
     await app.pressButton('Photo size, Original');
     await captureScreen('create-photo-size-sheet');
     await app.selectOption('Original');

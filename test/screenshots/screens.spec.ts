@@ -22,6 +22,7 @@ const VARIANTS = [
   { name: 'high-contrast', theme: 'High contrast', journeys: ALL_JOURNEYS },
   { name: 'bold-text', isBoldText: true },
   { name: 'small-phone', width: 320, height: 568 },
+  { name: 'phone-landscape', width: 844, height: 390 },
   { name: 'tablet-portrait', width: 820, height: 1180 },
   { name: 'tablet-landscape', width: 1180, height: 820 },
 ];

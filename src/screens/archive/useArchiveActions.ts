@@ -63,7 +63,7 @@ export function useArchiveActions() {
     },
   );
 
-  const [deleteArchive] = useAction(async (archive: Archive, onDeleted?: () => void) => {
+  const [deleteArchive] = useAction(async (archive: Archive, onConfirmed?: () => void) => {
     const refundNote =
       archive.unlockedBy === 'credit' ? " The credit you used isn't refunded." : '';
     const isConfirmed = await confirmDeletion({
@@ -71,8 +71,8 @@ export function useArchiveActions() {
       message: `${archive.name} will be removed from this device. Your original files stay.${refundNote}`,
     });
     if (!isConfirmed) return;
+    onConfirmed?.();
     await buildService.cancelAndDeleteArchives([archive.id]);
-    onDeleted?.();
   });
 
   return { exportArchive, deleteArchive, savingArchiveId };

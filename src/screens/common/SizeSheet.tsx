@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { formatRoundBytes } from '@/common/format';
 import { parseByteSize } from '@/common/parseByteSize';
+import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { ChoiceList, SheetActions, SheetTitle, type Choice } from '@/ui/sheet/sheetContent';
 import { TextField } from '@/ui/TextField';
 import { MAX_TOTAL_BYTES } from '@/zip/limits';
@@ -31,6 +32,7 @@ export function SizeSheet({
   const [initialText] = useState(hasCustomSize ? String(sizeBytes / 1e6) : '');
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useSheetDiscardGuard(isCustom && text !== initialText);
 
   function submitText() {
     if (hasCustomSize && text === initialText) {

@@ -47,16 +47,13 @@ export function BuildFooter({ settings, plan, estimate }: BuildFooterProps) {
     // Without an estimate yet, the build itself finds such files and Progress asks.
     const oversizedFiles = estimate.value?.oversizedFiles ?? [];
     if (oversizedFiles.length > 0) {
-      const question = describeOversizedFiles(oversizedFiles);
-      if (
-        !(await requestConfirmation({
-          ...question,
-          icon: RulerIcon,
-          tone: 'warning',
-          cancelLabel: 'Change options',
-        }))
-      )
-        return;
+      const isConfirmed = await requestConfirmation({
+        ...describeOversizedFiles(oversizedFiles),
+        icon: RulerIcon,
+        tone: 'warning',
+        cancelLabel: 'Change options',
+      });
+      if (!isConfirmed) return;
     }
     const skippableUris = oversizedFiles.map(({ source }) => source.uri);
     await buildService

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSnapshot } from 'valtio';
 
@@ -11,7 +11,8 @@ import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { LayersIcon, LockIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
-import { Screen, ScrollContent } from '@/ui/screen/Screen';
+import { Screen } from '@/ui/screen/Screen';
+import { ScrollContent } from '@/ui/screen/ScrollContent';
 import { StackHeader } from '@/ui/screen/StackHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -81,7 +82,10 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
   const fileCount = plan.latestValue?.fileCount ?? items.length;
   const name =
     values.typedName ?? createPresetName(preset.pattern, { firstItem: items[0], fileCount, nowMs });
-  const hiddenWarnings = plan.latestValue?.warnings.filter(({ reason }) => reason === 'hidden');
+  const hiddenCount = useMemo(
+    () => plan.latestValue?.warnings.filter(({ reason }) => reason === 'hidden').length ?? 0,
+    [plan.latestValue],
+  );
 
   return (
     <Screen
@@ -89,7 +93,7 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
       header={<StackHeader title="Create ZIP" />}
       footer={
         <BuildFooter
-          settings={{ name, skipHidden, ruleId, compression }}
+          settings={{ name, skipHidden, ruleId: rule?.id ?? null, compression }}
           plan={plan}
           estimate={estimate}
         />
@@ -128,12 +132,7 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
         </Card>
         <SectionHeader title="Options" />
         <View style={layout.stack}>
-          <OptionRows
-            form={form}
-            sheets={sheets}
-            rule={rule}
-            hiddenCount={hiddenWarnings?.length ?? 0}
-          />
+          <OptionRows form={form} sheets={sheets} rule={rule} hiddenCount={hiddenCount} />
           {plan.latestValue && estimate.latestValue && (
             <PlanNotice
               plan={plan.latestValue}

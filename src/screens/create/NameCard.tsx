@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { useSnapshot } from 'valtio';
 
 import { createNameAllocator, sanitizeBaseName, validateArchiveName } from '@/archives/archiveName';
@@ -35,6 +35,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
   const archives = useArchives();
   const { isLocked, requirePlan } = usePaywall();
   const { isNarrow } = useSizeClass();
+  const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [openPresets] = useAction(async () => {
     if (await requirePlan('rules')) router.navigate('/presets');
@@ -42,8 +43,9 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
 
   const errorMessage = validateArchiveName(name);
   const finalName = createNameAllocator(archives)(sanitizeBaseName(name));
-  const isFinal = finalName === `${name}.zip`;
-  const isOverflowing = name.length > VISIBLE_NAME_LENGTH;
+  const isOverflowing = name.length * fontScale > VISIBLE_NAME_LENGTH;
+  // Yoga truncates the invisible copy of an overflowing name, which would misplace the extension.
+  const isExtensionInline = finalName === `${name}.zip` && !isOverflowing;
   const variant = isNarrow ? 'button' : 'headline';
 
   function clearName() {
@@ -60,7 +62,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
             Archive name
           </Text>
           <View>
-            {isFinal && (
+            {isExtensionInline && (
               // An invisible copy of the name places the extension right after the typed text.
               <View aria-hidden style={styles.extensionOverlay}>
                 <Text variant={variant} numberOfLines={1} style={styles.invisibleName}>
@@ -86,7 +88,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
           <IconButton icon={CircleXIcon} label="Clear name" onPress={clearName} />
         </View>
       </View>
-      {(errorMessage !== null || !isFinal || isOverflowing) && (
+      {(errorMessage !== null || !isExtensionInline) && (
         <View style={styles.inset}>
           <FieldError message={errorMessage} />
           {errorMessage === null && <Text variant="caption">Will be saved as {finalName}</Text>}
@@ -108,6 +110,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
         ))}
         <Chip
           label="My presets"
+          accessibilityLabel={isLocked ? 'My presets, Premium' : undefined}
           leadingIcon={isLocked ? LockIcon : PencilIcon}
           onPress={openPresets}
         />

@@ -5,6 +5,7 @@ import { validatePassword } from '@/archives/build/validatePassword';
 import { IconButton } from '@/ui/IconButton';
 import { EyeIcon, EyeOffIcon, InfoIcon, KeyRoundIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
+import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -28,6 +29,7 @@ export function PasswordSheet({ currentPassword, onSubmit }: PasswordSheetProps)
   const [confirmation, setConfirmation] = useState(currentPassword ?? '');
   const [isVisible, setIsVisible] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  useSheetDiscardGuard(password !== (currentPassword ?? ''));
   const passwordError = validatePassword(password);
   const confirmationError = confirmation === password ? null : "The passwords don't match.";
 

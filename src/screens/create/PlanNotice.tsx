@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { Banner } from '@/ui/Banner';
 import { InfoIcon, RulerIcon } from '@/ui/icons';
+import { useAsyncValue } from '@/ui/useAsyncValue';
 import type { CompressionOptions, SizeEstimate } from '@/zip/ZipEngine';
 
 import { describeOversizedFiles } from '../common/describeOversizedFiles';
-import { explainSmallSaving } from './createMessages';
+import { explainSmallSaving } from './explainSmallSaving';
 import type { OptionSheets } from './useOptionSheets';
 
 interface PlanNoticeProps {
@@ -18,9 +19,11 @@ interface PlanNoticeProps {
 
 /** Says why the result may disappoint, and opens the option that would change it. */
 export function PlanNotice({ plan, estimate, compression, sheets }: PlanNoticeProps) {
-  const smallSaving = useMemo(
-    () => explainSmallSaving(plan, estimate, compression),
-    [plan, estimate, compression],
+  const { latestValue: smallSaving } = useAsyncValue(
+    useCallback(
+      () => explainSmallSaving(plan, estimate, compression),
+      [plan, estimate, compression],
+    ),
   );
   if (estimate.oversizedFiles.length > 0) {
     const { title, message } = describeOversizedFiles(estimate.oversizedFiles);

@@ -1,15 +1,9 @@
 import { sumBy } from 'remeda';
 
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
-import { getFileCategory } from '@/common/fileCategory';
 import { formatByteParts, formatBytes, formatCount, formatInteger } from '@/common/format';
 import type { ManifestFile, WarningReason } from '@/zip/manifest/BuildManifest';
-import { isResizablePhoto } from '@/zip/photos/isResizablePhoto';
-import type { CompressionOptions, SizeEstimate } from '@/zip/ZipEngine';
-
-const SMALL_SAVING_RATIO = 0.95;
-const NOTABLE_TOTAL_BYTES = 500_000;
-const NOTABLE_SHARE = 0.1;
+import type { SizeEstimate } from '@/zip/ZipEngine';
 
 /** An estimate shows no more digits than it can promise: "About 131 MB zipped". */
 export function describeEstimate({ sizeBytes }: SizeEstimate): string {
@@ -33,30 +27,6 @@ export function describeEmptyPlan({ warnings }: BuildPlan): { title: string; des
     };
   }
   return { title: 'No readable files', description: 'Go back and add the files again.' };
-}
-
-/** Explains an archive that will be barely smaller than its sources. Null for any other. */
-export function explainSmallSaving(
-  plan: BuildPlan,
-  estimate: SizeEstimate,
-  options: CompressionOptions,
-) {
-  const isSavingSmall = estimate.sizeBytes > plan.totalBytes * SMALL_SAVING_RATIO;
-  if (!isSavingSmall || options.level === 'store' || plan.totalBytes < NOTABLE_TOTAL_BYTES)
-    return null;
-
-  const sources = plan.groups.flatMap(({ manifest }) => manifest.files.map(({ source }) => source));
-  const getShare = (isMatch: (name: string) => boolean) =>
-    sumBy(sources, ({ name, sizeBytes }) => (isMatch(name) ? sizeBytes : 0)) / plan.totalBytes;
-  const isMostlyMedia =
-    getShare((name) => ['photo', 'video'].includes(getFileCategory(name))) > 0.5;
-  const canShrinkPhotos =
-    options.photoSize === 'original' && getShare(isResizablePhoto) > NOTABLE_SHARE;
-  const cause = `${isMostlyMedia ? 'Photos and videos' : 'These files'} are already compressed.`;
-  return {
-    canShrinkPhotos,
-    description: canShrinkPhotos ? `${cause} Make the photos smaller to save more.` : cause,
-  };
 }
 
 export function describePrice(archiveCount: number, isUnlimited: boolean): string {

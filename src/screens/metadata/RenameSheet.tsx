@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { EntryNode } from '@/archives/entryTree';
 import { normalizeTypedName, validateRename, type Renames } from '@/archives/metadata/renames';
+import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { TextField } from '@/ui/TextField';
 
@@ -12,7 +13,9 @@ interface RenameSheetProps {
 }
 
 export function RenameSheet({ node, renames, onSubmit }: RenameSheetProps) {
-  const [typedName, setTypedName] = useState(renames.get(node.path) ?? node.name);
+  const initialName = renames.get(node.path) ?? node.name;
+  const [typedName, setTypedName] = useState(initialName);
+  useSheetDiscardGuard(typedName !== initialName);
   const newName = normalizeTypedName(typedName);
   const errorMessage = validateRename(node, newName, renames);
 

@@ -6,7 +6,7 @@ import type { EntitlementState } from '@/purchases/EntitlementService';
 import type { ProductId } from '@/purchases/PurchaseService';
 import { useServices } from '@/services/ServicesContext';
 import { CircleAlertIcon, CircleCheckIcon, HourglassIcon, InfoIcon, type Icon } from '@/ui/icons';
-import { navigateBack } from '@/ui/navigation';
+import { useCloseScreen } from '@/ui/navigation';
 import type { Tone } from '@/ui/theme/colors';
 import { useAction } from '@/ui/useAction';
 
@@ -34,6 +34,7 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
   const [notice, setNotice] = useState<CheckoutNotice | null>(null);
   const [pendingProductId, setPendingProductId] = useState<ProductId | null>(null);
   const isFocused = useIsFocused();
+  const closeScreen = useCloseScreen();
 
   const hasNewPlan =
     entitlement.planStatus === 'active' &&
@@ -44,8 +45,8 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
   useEffect(() => {
     if (!shouldClose) return;
     settingsService.playHaptic('success');
-    navigateBack();
-  }, [shouldClose, settingsService]);
+    closeScreen();
+  }, [closeScreen, settingsService, shouldClose]);
 
   async function showOutcome(runStoreCall: () => Promise<CheckoutNotice | null>) {
     setNotice(null);

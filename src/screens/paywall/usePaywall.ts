@@ -1,5 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router, useNavigation } from 'expo-router';
 
 import { useServices } from '@/services/ServicesContext';
 
@@ -13,19 +12,15 @@ export function showPaywall(reason: PaywallReason): void {
 export function usePaywall() {
   const { entitlementService } = useServices();
   const { planStatus } = useEntitlement();
-  const resumeActionRef = useRef<(() => void) | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      resumeActionRef.current?.();
-      resumeActionRef.current = null;
-    }, []),
-  );
+  const navigation = useNavigation();
 
   /** Resolves when the user is back on the calling screen, with or without a purchase. */
   function awaitPaywall(reason: PaywallReason): Promise<void> {
     return new Promise((resolve) => {
-      resumeActionRef.current = resolve;
+      const removeListener = navigation.addListener('focus', () => {
+        removeListener();
+        resolve();
+      });
       showPaywall(reason);
     });
   }

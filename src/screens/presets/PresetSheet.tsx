@@ -7,6 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 import { Chip } from '@/ui/Chip';
 import { PlusIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
+import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { useSheetForm } from '@/ui/sheet/useSheetForm';
 import { Text } from '@/ui/Text';
@@ -32,6 +33,7 @@ export function PresetSheet({
   const { ruleService } = useServices();
   const [label, setLabel] = useState(preset?.label ?? '');
   const [pattern, setPattern] = useState(preset?.pattern ?? '');
+  useSheetDiscardGuard(label !== (preset?.label ?? '') || pattern !== (preset?.pattern ?? ''));
   const patternError = validatePattern(pattern);
   const form = useSheetForm({ label: validateLabel(label), pattern: patternError }, async () => {
     await ruleService.savePreset(preset?.id ?? null, { label, pattern });

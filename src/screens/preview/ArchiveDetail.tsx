@@ -35,7 +35,8 @@ import { WarningsBanner } from './WarningsBanner';
 export function ArchiveDetail({ archive }: { archive: Archive }) {
   switch (archive.status) {
     case 'ready':
-      return <ArchiveContents key={archive.id} archive={archive} />;
+      // A metadata edit writes a new file, whose entries must be read again.
+      return <ArchiveContents key={archive.filePath} archive={archive} />;
     case 'building':
       return (
         <StateView
@@ -104,15 +105,19 @@ function ArchiveContents({ archive }: { archive: Archive }) {
   );
   return (
     <EntryTreeList
-      archive={archive}
+      archiveId={archive.id}
       header={header}
-      renderLabel={({ name }) => <FileName name={name} variant="heading" weight={500} />}
-      renderAccessory={(node) => <EntrySizes node={node} />}
+      renderLabel={renderEntryName}
+      renderAccessory={renderEntrySizes}
     />
   );
 }
 
-function EntrySizes({ node }: { node: EntryNode }) {
+function renderEntryName({ name }: EntryNode) {
+  return <FileName name={name} variant="heading" weight={500} />;
+}
+
+function renderEntrySizes(node: EntryNode) {
   return (
     <View accessible style={styles.sizes}>
       <Text variant="caption" color="text" weight={500}>

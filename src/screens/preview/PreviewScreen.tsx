@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { IconButton } from '@/ui/IconButton';
 import { TrashIcon } from '@/ui/icons';
-import { navigateBack } from '@/ui/navigation';
+import { useCloseScreen } from '@/ui/navigation';
 import { Screen } from '@/ui/screen/Screen';
 import { StackHeader } from '@/ui/screen/StackHeader';
 
@@ -15,6 +15,7 @@ import { ExportButtons } from './ExportButtons';
 export function PreviewScreen() {
   const archive = useArchive(useLocalSearchParams<{ archiveId: string }>().archiveId);
   const actions = useArchiveActions();
+  const closeScreen = useCloseScreen();
   if (!archive) return <ArchiveNotFoundScreen />;
   return (
     <Screen
@@ -24,7 +25,7 @@ export function PreviewScreen() {
             icon={TrashIcon}
             label="Delete archive"
             isRaised
-            onPress={() => actions.deleteArchive(archive, navigateBack)}
+            onPress={() => actions.deleteArchive(archive, closeScreen)}
           />
         </StackHeader>
       }

@@ -1,5 +1,6 @@
 import type { ArchiveWarning } from '@/archives/Archive';
 import { formatCount } from '@/common/format';
+import { forEachTimeSliced } from '@/zip/runtime/timeSlicing';
 
 /** For each reason, its summary on Preview and its explanation beside one file. */
 const WARNING_TEXT: Record<
@@ -32,9 +33,12 @@ const WARNING_TEXT: Record<
 /** The reasons that the user did not choose come first. */
 const REASON_ORDER = Object.keys(WARNING_TEXT) as ArchiveWarning['reason'][];
 
-export function groupWarnings(warnings: readonly ArchiveWarning[]) {
-  return REASON_ORDER.map((reason) => {
-    const members = warnings.filter((warning) => warning.reason === reason);
+export async function groupWarnings(warnings: readonly ArchiveWarning[]) {
+  const membersByReason = new Map(REASON_ORDER.map((reason) => [reason, [] as ArchiveWarning[]]));
+  await forEachTimeSliced(warnings, (warning) =>
+    membersByReason.get(warning.reason)?.push(warning),
+  );
+  return Array.from(membersByReason, ([reason, members]) => {
     const { noun, outcome } = WARNING_TEXT[reason];
     return { reason, members, summary: `${formatCount(members.length, noun)} ${outcome}` };
   }).filter(({ members }) => members.length > 0);

@@ -50,12 +50,14 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
         <HourglassIcon size={56} color={colors.textSecondary} />
       )}
       {!isComplete && progress.phase !== 'queued' && (
-        <Text variant="hero" isTabular>
-          {percent}
-          <Text variant="title" weight={600} color="textSecondary">
+        <View style={styles.percent}>
+          <Text variant="hero" isTabular>
+            {percent}
+          </Text>
+          <Text variant="title" weight={600} color="textSecondary" maxFontSizeMultiplier={1}>
             %
           </Text>
-        </Text>
+        </View>
       )}
       <Text color="textSecondary" maxFontSizeMultiplier={1.1} isTabular>
         {formatByteProgress(progress.processedBytes, progress.totalBytes)}
@@ -130,6 +132,7 @@ function describeRemainingTime(seconds: number): string {
 }
 
 const styles = StyleSheet.create({
+  percent: { flexDirection: 'row', alignItems: 'baseline' },
   successMark: { width: 68, height: 68, borderRadius: 34 },
   staticProgress: { gap: 20, padding: 24 },
   fileCard: { paddingHorizontal: 14, paddingVertical: 10 },

@@ -1,4 +1,4 @@
-import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSnapshot } from 'valtio';
@@ -23,8 +23,9 @@ import { useEntitlement } from '../paywall/useEntitlement';
 import { showPaywall } from '../paywall/usePaywall';
 import { ProgressDisplay } from './ProgressDisplay';
 import { UnfinishedBuildScreen } from './UnfinishedBuildScreen';
+import { useShowResult } from './useShowResult';
 
-const SUCCESS_MOMENT_MS = 800;
+const RESULT_DELAY_MS = 800;
 
 export function ProgressScreen() {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
@@ -36,11 +37,12 @@ export function ProgressScreen() {
 }
 
 function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
-  const { appLifecycle, archiveService, buildService } = useServices();
+  const { appLifecycle, buildService } = useServices();
   const { isMotionEnabled } = useTheme();
   const { status } = useSnapshot(job);
   const isQueued = useSnapshot(job.progress).phase === 'queued';
   const isFocused = useIsFocused();
+  const showResult = useShowResult(archive.id);
   const [cancelBuild, isCancelling] = useAction(() => buildService.cancelBuild(archive.id));
 
   useEffect(() => {
@@ -49,13 +51,9 @@ function JobScreen({ job, archive }: { job: BuildJob; archive: Archive }) {
 
   useEffect(() => {
     if (!isFocused || status !== 'ready') return;
-    const showResult = () => {
-      router.dismissAll();
-      router.push(getResultHref(archive.id, archiveService.state.archives));
-    };
-    const timer = setTimeout(showResult, isMotionEnabled ? SUCCESS_MOMENT_MS : 0);
+    const timer = setTimeout(showResult, isMotionEnabled ? RESULT_DELAY_MS : 0);
     return () => clearTimeout(timer);
-  }, [archive.id, archiveService, isFocused, isMotionEnabled, status]);
+  }, [isFocused, isMotionEnabled, showResult, status]);
 
   if (status === 'failed' || status === 'cancelled')
     return <UnfinishedBuildScreen archive={archive} job={job} />;

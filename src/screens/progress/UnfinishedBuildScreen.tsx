@@ -5,7 +5,7 @@ import type { BuildJob } from '@/archives/build/BuildJob';
 import { useServices } from '@/services/ServicesContext';
 import { Button } from '@/ui/Button';
 import { BanIcon, RulerIcon, TriangleAlertIcon } from '@/ui/icons';
-import { navigateBack } from '@/ui/navigation';
+import { useCloseScreen } from '@/ui/navigation';
 import { Screen } from '@/ui/screen/Screen';
 import { StackHeader } from '@/ui/screen/StackHeader';
 import { StateView, type MessageProps } from '@/ui/StateView';
@@ -16,6 +16,7 @@ import { describeOversizedFiles } from '../common/describeOversizedFiles';
 
 export function UnfinishedBuildScreen({ archive, job }: { archive: Archive; job: BuildJob }) {
   const { buildService } = useServices();
+  const closeScreen = useCloseScreen();
   const { confirmLabel, ...messageProps } = describeOutcome(job);
   useAnnouncement(`${messageProps.title}. ${messageProps.message}`);
   const [retryBuild, isRetrying] = useAction(async () => {
@@ -33,7 +34,7 @@ export function UnfinishedBuildScreen({ archive, job }: { archive: Archive; job:
           <Button
             label="Go back"
             variant={confirmLabel === undefined ? 'primary' : 'plain'}
-            onPress={navigateBack}
+            onPress={closeScreen}
           />
         </>
       }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { HistoryIcon, LayersIcon, SettingsIcon, SlidersHorizontalIcon } from '@/ui/icons';
 import { layout, useSizeClass } from '@/ui/layout';
@@ -13,6 +13,12 @@ export const TABS = [
   { routeName: 'rules', label: 'Rules', TabIcon: SlidersHorizontalIcon },
   { routeName: 'settings', label: 'Settings', TabIcon: SettingsIcon },
 ];
+
+// React Native maps neither `tablist` nor `tab` to an iOS trait. There, a tab is a tab bar's button.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
 
 /** A bottom bar on phones; on tablets a sidebar, narrow where two panes need the width. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -39,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={ROLES.bar}
       testID={isWide ? 'sidebar' : 'bottom-bar'}
       style={isWide ? sidebarStyle : bottomBarStyle}
     >
@@ -49,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={ROLES.tab}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}

@@ -6,6 +6,7 @@ import { LockIcon, SlidersHorizontalIcon } from '@/ui/icons';
 import { showTab } from '@/ui/navigation';
 
 import { MessageScreen } from '../common/MessageScreen';
+import { useHasHadPlan } from '../paywall/useHasHadPlan';
 import { usePlanLock } from '../paywall/usePlanLock';
 import { RuleForm } from './RuleForm';
 
@@ -13,11 +14,11 @@ export function RuleEditorScreen() {
   const { ruleId } = useLocalSearchParams<{ ruleId: string }>();
   const { ruleService } = useServices();
   const planLock = usePlanLock('rules');
-  // Both are read once: neither a deletion nor a lapsed plan replaces a form that is in use.
+  const hasHadPlan = useHasHadPlan();
+  // Read once, so that a deletion does not replace the form before it has closed.
   const [rule] = useState(() => ruleService.state.rules.find(({ id }) => id === ruleId));
-  const [wasLocked] = useState(planLock !== null);
 
-  if (planLock && wasLocked) return <MessageScreen icon={LockIcon} {...planLock} />;
+  if (planLock && !hasHadPlan) return <MessageScreen icon={LockIcon} {...planLock} />;
   if (rule || ruleId === 'new') return <RuleForm rule={rule ?? null} />;
   return (
     <MessageScreen

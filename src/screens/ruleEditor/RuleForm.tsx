@@ -12,7 +12,8 @@ import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { ListChecksIcon, LockIcon, TrashIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
-import { Screen, ScrollContent } from '@/ui/screen/Screen';
+import { Screen } from '@/ui/screen/Screen';
+import { ScrollContent } from '@/ui/screen/ScrollContent';
 import { StackHeader } from '@/ui/screen/StackHeader';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { useConfirmDeletion } from '@/ui/sheet/useConfirm';
@@ -58,13 +59,15 @@ export function RuleForm({ rule }: { rule: ZipRule | null }) {
   };
   const nameError = validateLabel(name);
   const matches = useRuleMatches(fields, useBuildPlan({ skipHidden: true, rule: null }).value);
-  const leaveScreen = useDiscardGuard(!isDeepEqual(fields, initialFields));
+  const leaveScreen = useDiscardGuard({ hasChanges: !isDeepEqual(fields, initialFields) });
 
   const [saveRule, isSaving] = useAction(async () => {
     setWasSubmitted(true);
     if ((nameError ?? included.errorMessage ?? excluded.errorMessage) !== null) return;
     if (!(await requirePlan('rules'))) return;
-    await ruleService.saveRule(rule?.id ?? null, fields);
+    // The selected preset may have been deleted since, through "My presets".
+    const preset = ruleService.state.presets.find(({ id }) => id === fields.presetId);
+    await ruleService.saveRule(rule?.id ?? null, { ...fields, presetId: preset?.id ?? null });
     leaveScreen();
   });
 

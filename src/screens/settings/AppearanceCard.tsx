@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { ClipPath, G, Path, Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { capitalize } from 'remeda';
 
 import type { Settings } from '@/settings/SettingsService';
@@ -100,9 +100,11 @@ function ThemeSample({ theme, accent }: Appearance) {
         <SampleShapes colors={getColors(theme === 'system' ? 'light' : theme, accent)} />
         {theme === 'system' && (
           <>
-            <ClipPath id="darkHalf">
-              <Path d="M50 0H76V60H28Z" />
-            </ClipPath>
+            <Defs>
+              <ClipPath id="darkHalf">
+                <Path d="M50 0H76V60H28Z" />
+              </ClipPath>
+            </Defs>
             <G clipPath="url(#darkHalf)">
               <SampleShapes colors={getColors('dark', accent)} />
             </G>

@@ -9,6 +9,7 @@ import { StackHeader } from '@/ui/screen/StackHeader';
 import { MessageScreen } from '../common/MessageScreen';
 import { useStaging } from '../common/useStaging';
 import { CreateScreen } from '../create/CreateScreen';
+import { useHasHadPlan } from '../paywall/useHasHadPlan';
 import { usePlanLock } from '../paywall/usePlanLock';
 import { EmptyStaging } from '../staging/EmptyStaging';
 import { useAddSources } from '../staging/useAddSources';
@@ -24,6 +25,7 @@ export function ShortcutLinkScreen() {
   const { rules, shortcuts } = useSnapshot(useServices().ruleService.state);
   const { items, isRestoring } = useStaging();
   const planLock = usePlanLock('shortcuts');
+  const hasHadPlan = useHasHadPlan();
   const addSources = useAddSources();
   const shortcut = shortcuts.find(({ id }) => id === shortcutId);
   const rule = rules.find(({ id }) => id === shortcut?.ruleId);
@@ -50,7 +52,9 @@ export function ShortcutLinkScreen() {
       />
     );
   }
-  if (planLock) return <MessageScreen headerTitle={shortcut.label} icon={LockIcon} {...planLock} />;
+  if (planLock && !hasHadPlan) {
+    return <MessageScreen headerTitle={shortcut.label} icon={LockIcon} {...planLock} />;
+  }
   if (items.length === 0 && !isRestoring) {
     return (
       <Screen header={<StackHeader title={shortcut.label} />}>

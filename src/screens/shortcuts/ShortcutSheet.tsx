@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { validateLabel } from '@/rules/validateLabel';
 import type { ZipRule } from '@/rules/ZipRule';
 import { useServices } from '@/services/ServicesContext';
+import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { ChoiceList, SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { useSheetForm } from '@/ui/sheet/useSheetForm';
 import { FieldError, TextField } from '@/ui/TextField';
@@ -18,6 +19,7 @@ export function ShortcutSheet({
   const { rules } = ruleService.state;
   const [ruleId, setRuleId] = useState(initialRule.id);
   const [typedLabel, setTypedLabel] = useState<string | null>(null);
+  useSheetDiscardGuard(typedLabel !== null);
   const label = typedLabel ?? rules.find(({ id }) => id === ruleId)?.name ?? '';
   const form = useSheetForm({ label: validateLabel(label) }, async () => {
     await ruleService.createShortcut({ label, ruleId });

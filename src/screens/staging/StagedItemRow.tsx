@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
@@ -10,7 +10,7 @@ import { Badge } from '@/ui/Badge';
 import { FileName } from '@/ui/FileName';
 import { FileXIcon, TrashIcon } from '@/ui/icons';
 import { IconTile } from '@/ui/IconTile';
-import { layout } from '@/ui/layout';
+import { layout, useSizeClass } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 import { Touchable } from '@/ui/Touchable';
@@ -21,14 +21,20 @@ import { useRemoveSources } from '../common/useRemoveSources';
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 
 /** A swipe reveals Remove. So does a tap, for those who do not think of swiping. */
-export function StagedItemRow({ item }: { item: StagedItem }) {
+export const StagedItemRow = memo(function StagedItemRow({ item }: { item: StagedItem }) {
   const { colors, isMotionEnabled } = useTheme();
+  const { isLargeText } = useSizeClass();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const removeSources = useRemoveSources();
   const removeItem = () => removeSources([getItemReference(item)], item.displayName);
   const isReadable = isItemReadable(item);
   const description = isReadable ? describeItem(item) : "Can't be read. Add it again.";
   const sizeText = isReadable ? formatBytes(item.sizeBytes) : '';
+  const sizeLabel = isReadable && (
+    <Text variant="caption" weight={500}>
+      {sizeText}
+    </Text>
+  );
 
   return (
     <Swipeable
@@ -71,14 +77,13 @@ export function StagedItemRow({ item }: { item: StagedItem }) {
           <Text variant="caption" color={isReadable ? 'textSecondary' : 'danger'}>
             {description}
           </Text>
+          {isLargeText && sizeLabel}
         </View>
-        <Text variant="caption" weight={500}>
-          {sizeText}
-        </Text>
+        {!isLargeText && sizeLabel}
       </Touchable>
     </Swipeable>
   );
-}
+});
 
 function describeItem({ category, displayName, fileCount }: StagedItem): string {
   const extension = getExtension(displayName).toUpperCase();

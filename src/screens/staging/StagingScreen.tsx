@@ -29,7 +29,7 @@ import { useAddSources, type AddSources } from './useAddSources';
 export function StagingScreen() {
   const { DropTarget } = useServices();
   const { items, isRestoring } = useStaging();
-  const { isWide } = useSizeClass();
+  const { isTablet } = useSizeClass();
   const addSources = useAddSources();
   const [isDragHovering, setIsDragHovering] = useState(false);
   const hasItems = items.length > 0;
@@ -51,8 +51,8 @@ export function StagingScreen() {
             <BalanceChip />
           </TabHeader>
         }
-        footer={hasItems && !isWide && <NextStepButtons />}
-        sidePane={hasItems && isWide && sidePane}
+        footer={hasItems && !isTablet && <NextStepButtons />}
+        sidePane={hasItems && isTablet && sidePane}
       >
         {isRestoring && <LoadingView label="Checking your files" />}
         {!isRestoring && !hasItems && (
@@ -69,7 +69,7 @@ export function StagingScreen() {
 }
 
 function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSources: AddSources }) {
-  const { isWide } = useSizeClass();
+  const { isTablet } = useSizeClass();
   const removeSources = useRemoveSources();
   const clearItems = () =>
     removeSources(items.map(getItemReference), formatCount(items.length, 'item'));
@@ -80,7 +80,7 @@ function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSour
       ListHeaderComponent={
         <>
           <View style={layout.stack}>
-            {!isWide && <TotalCard items={items} />}
+            {!isTablet && <TotalCard items={items} />}
             <AddButtons addSources={addSources} />
           </View>
           <SectionHeader title="Items">
@@ -88,7 +88,7 @@ function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSour
           </SectionHeader>
         </>
       }
-      ListFooterComponent={isWide ? <DropHint /> : undefined}
+      ListFooterComponent={isTablet ? <DropHint /> : undefined}
       renderItem={({ item, index }) => (
         <CardSegment index={index} rowCount={items.length} inset={70}>
           <StagedItemRow item={item} />

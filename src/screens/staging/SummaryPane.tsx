@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { sumBy } from 'remeda';
 
@@ -7,7 +8,7 @@ import type { StagedItem } from '@/staging/StagedItem';
 import { Banner } from '@/ui/Banner';
 import { CopyIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
-import { ScrollContent } from '@/ui/screen/Screen';
+import { ScrollContent } from '@/ui/screen/ScrollContent';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { LargestItemsChart } from '../analyzer/LargestItemsChart';
@@ -16,8 +17,16 @@ import { TotalCard } from './TotalCard';
 
 /** The second pane of Staging on tablets. */
 export function SummaryPane({ items }: { items: readonly StagedItem[] }) {
-  const { groups, wastedBytes } = useDuplicateSearch();
+  const { search, groups, wastedBytes, cancelSearch } = useDuplicateSearch();
   const duplicateCount = sumBy(groups, ({ files }) => files.length - 1);
+  const isFocused = useIsFocused();
+
+  // Hashing beneath another screen would compete with the Analyzer or a build.
+  useEffect(() => {
+    if (!isFocused) cancelSearch();
+    else if (search.value?.isPartial) search.reloadValue();
+  }, [cancelSearch, isFocused, search]);
+
   return (
     <ScrollContent>
       <TotalCard items={items} />

@@ -1,17 +1,16 @@
-import { createContext, use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, useSizeClass } from '../layout';
 import { FORM_WIDTH, SCREEN_MARGIN } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { ToastOutlet } from '../toast/ToastOutlet';
+import { FieldOffsetContext } from './ScrollContent';
+import { useKeyboardOffsets } from './useKeyboardOffsets';
 
-/** Room beneath a focused field for its error message. */
-const FIELD_CLEARANCE = 48;
-
-const FooterHeightContext = createContext(0);
+const MAX_FORM_HEIGHT = 800;
 
 interface ScreenProps {
   header: ReactNode;
@@ -38,30 +37,39 @@ export function Screen({
   const { isWide } = useSizeClass();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const safeAreaPadding = {
-    paddingTop: insets.top,
+  const spareHeight = useWindowDimensions().height - insets.top - insets.bottom - MAX_FORM_HEIGHT;
+  const formMargin = isWide && isForm ? Math.max(0, spareHeight / 2) : 0;
+  const padding = {
+    paddingTop: insets.top + formMargin,
     paddingRight: insets.right,
-    paddingBottom: isTab && !isWide ? 0 : insets.bottom,
+    paddingBottom: isTab && !isWide ? 0 : insets.bottom + formMargin,
     paddingLeft: isTab && isWide ? 0 : insets.left,
   };
+  const { isFooterRaised, footerOffset, toastOffset, fieldOffset } = useKeyboardOffsets({
+    topGap: padding.paddingTop,
+    bottomGap: padding.paddingBottom,
+    footerHeight,
+  });
   return (
-    <View
-      testID="screen"
-      style={[styles.screen, safeAreaPadding, { backgroundColor: colors.background }]}
-    >
-      <View style={[layout.fill, !isTab && styles.column, isWide && isForm && styles.form]}>
+    <View testID="screen" style={[layout.fill, padding, { backgroundColor: colors.background }]}>
+      <View style={[layout.fill, !isTab && styles.column]}>
         {header}
         <View style={[styles.panes, !sidePane && styles.column]}>
           <View style={layout.fill}>
             <View style={layout.fill}>
-              <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
-              <ToastOutlet />
+              <FieldOffsetContext value={fieldOffset}>{children}</FieldOffsetContext>
+              <KeyboardStickyView testID="toast-area" offset={toastOffset} style={styles.toastArea}>
+                <ToastOutlet />
+              </KeyboardStickyView>
             </View>
             {footer && (
-              <KeyboardStickyView offset={{ opened: safeAreaPadding.paddingBottom }}>
-                <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-                  <Footer>{footer}</Footer>
-                </View>
+              <KeyboardStickyView
+                testID="footer"
+                enabled={isFooterRaised}
+                offset={footerOffset}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              >
+                <Footer>{footer}</Footer>
               </KeyboardStickyView>
             )}
           </View>
@@ -77,23 +85,9 @@ export function Footer({ children }: { children: ReactNode }) {
   return <View style={[styles.footer, { backgroundColor: colors.background }]}>{children}</View>;
 }
 
-/** A screen's scrolling content. It keeps a focused field above the keyboard and the footer. */
-export function ScrollContent({ children }: { children: ReactNode }) {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={use(FooterHeightContext) + FIELD_CLEARANCE}
-      contentContainerStyle={layout.listContent}
-      keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center' },
   column: { alignSelf: 'center', width: '100%', maxWidth: FORM_WIDTH + 2 * SCREEN_MARGIN },
-  form: { maxHeight: 800 },
+  toastArea: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, bottom: 8 },
   panes: { flex: 1, flexDirection: 'row' },
   sidePane: { width: '48%', maxWidth: 420, marginLeft: -8 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },

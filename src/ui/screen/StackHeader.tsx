@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../IconButton';
 import { ChevronDownIcon, ChevronLeftIcon, XIcon } from '../icons';
 import { layout } from '../layout';
-import { navigateBack } from '../navigation';
+import { useCloseScreen } from '../navigation';
 import { Text } from '../Text';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN } from '../theme/metrics';
 
@@ -21,15 +21,11 @@ interface StackHeaderProps {
   children?: ReactNode;
 }
 
-export function StackHeader({
-  title,
-  exitKind = 'back',
-  onExit = navigateBack,
-  children,
-}: StackHeaderProps) {
+export function StackHeader({ title, exitKind = 'back', onExit, children }: StackHeaderProps) {
+  const closeScreen = useCloseScreen();
   return (
     <View style={[layout.row, styles.header]}>
-      <IconButton {...EXIT_BUTTONS[exitKind]} isRaised onPress={onExit} />
+      <IconButton {...EXIT_BUTTONS[exitKind]} isRaised onPress={onExit ?? closeScreen} />
       <View style={layout.fill}>
         {title !== undefined && (
           <Text role="heading" variant="button" align="center" numberOfLines={1}>

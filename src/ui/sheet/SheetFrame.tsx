@@ -4,7 +4,6 @@ import {
   Keyboard,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -25,26 +24,29 @@ import { XIcon } from '../icons';
 import { useSizeClass } from '../layout';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
+import { ToastOutlet } from '../toast/ToastOutlet';
+import { SheetScrollView } from './SheetScrollView';
 
 const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 const HANDLE_AREA_HEIGHT = 32;
+const MAX_PANEL_WIDTH = 460;
 
 interface SheetFrameProps {
   isClosing: boolean;
+  /** True when `onDismiss` keeps the sheet open, so that a dragged panel must return. */
+  isGuarded: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** The backdrop and panel of a sheet. A drag, a tap outside or Android's back button dismisses it. */
-export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) {
+export function SheetFrame({ isClosing, isGuarded, onDismiss, children }: SheetFrameProps) {
   const { colors, outline, motionDurationMs } = useTheme();
   const { isWide } = useSizeClass();
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > viewportHeight + 1;
+  const [isScrollable, setIsScrollable] = useState(false);
   const visibility = useSharedValue(motionDurationMs === 0 ? 1 : 0);
   const dragOffset = useSharedValue(0);
 
@@ -69,8 +71,9 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
     .hitSlop(isScrollable ? { top: 0, height: HANDLE_AREA_HEIGHT } : 0)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
-      else dragOffset.set(withTiming(0, { duration: motionDurationMs }));
+      const isDismissal = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isDismissal) scheduleOnRN(onDismiss);
+      if (!isDismissal || isGuarded) dragOffset.set(withTiming(0, { duration: motionDurationMs }));
     });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
@@ -79,11 +82,16 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
   }));
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onDismiss} style={styles.overlay}>
+    <View
+      role="dialog"
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={styles.overlay}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.placement,
           { paddingTop: insets.top + 16, justifyContent: isWide ? 'center' : 'flex-end' },
@@ -102,7 +110,9 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
               styles.panel,
               outline,
               { backgroundColor: colors.surface, pointerEvents: isClosing ? 'none' : 'auto' },
-              !isWide && [styles.dockedPanel, { paddingBottom: insets.bottom }],
+              isWide
+                ? { marginBottom: insets.bottom + 8 }
+                : [styles.dockedPanel, { paddingBottom: insets.bottom }],
               panelStyle,
             ]}
           >
@@ -111,15 +121,7 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
                 <View style={[styles.handle, { backgroundColor: colors.textSecondary }]} />
               )}
             </View>
-            <ScrollView
-              scrollEnabled={isScrollable}
-              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-              onContentSizeChange={(_width, height) => setContentHeight(height)}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView onScrollableChange={setIsScrollable}>{children}</SheetScrollView>
             {isWide && (
               <View style={styles.closeButton}>
                 <IconButton icon={XIcon} label="Close dialog" onPress={onDismiss} />
@@ -128,6 +130,9 @@ export function SheetFrame({ isClosing, onDismiss, children }: SheetFrameProps) 
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
+      <View style={[styles.toastArea, { top: insets.top + 8 }]}>
+        <ToastOutlet isErrorOnly />
+      </View>
     </View>
   );
 }
@@ -136,10 +141,10 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { backgroundColor: '#00000094' },
   placement: { flex: 1, alignItems: 'center' },
-  panel: { flexShrink: 1, width: '100%', maxWidth: 460, borderRadius: RADII.sheet },
+  panel: { flexShrink: 1, width: '100%', maxWidth: MAX_PANEL_WIDTH, borderRadius: RADII.sheet },
   dockedPanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', paddingTop: 8 },
   closeButton: { position: 'absolute', top: 6, right: 6 },
   handle: { width: 36, height: 5, borderRadius: 3, opacity: 0.35 },
-  content: { gap: 16, paddingHorizontal: 20, paddingBottom: 16 },
+  toastArea: { position: 'absolute', alignSelf: 'center', width: '92%', maxWidth: MAX_PANEL_WIDTH },
 });

@@ -1,9 +1,17 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { layout } from '../layout';
 import { useTheme } from '../theme/ThemeProvider';
-import { SheetFrame } from './SheetFrame';
+import { GuardedSheet } from './GuardedSheet';
 
 /**
  * Shows a bottom sheet. Resolves once the sheet has left the screen, to the value that its content
@@ -38,6 +46,7 @@ export function SheetProvider({ routeKey, children }: SheetProviderProps) {
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const [closingId, setClosingId] = useState<number | null>(null);
   const isClosing = sheet?.id === closingId;
+  const resolveLatestRef = useRef<((result: undefined) => void) | null>(null);
 
   const openSheet = useCallback<OpenSheet>(
     <Result,>(renderContent: (closeSheet: (result?: Result) => void) => ReactNode) =>
@@ -49,6 +58,9 @@ export function SheetProvider({ routeKey, children }: SheetProviderProps) {
           setClosingId(id);
         });
         Keyboard.dismiss();
+        // A sheet that is replaced before its first render has no effect to settle it.
+        resolveLatestRef.current?.(undefined);
+        resolveLatestRef.current = resolve;
         setSheet({ id, content, settleResult: () => resolve(sheetResult) });
       }),
     [],
@@ -69,9 +81,9 @@ export function SheetProvider({ routeKey, children }: SheetProviderProps) {
         {children}
       </View>
       {sheet && (
-        <SheetFrame key={sheet.id} isClosing={isClosing} onDismiss={() => setClosingId(sheet.id)}>
+        <GuardedSheet key={sheet.id} isClosing={isClosing} onClose={() => setClosingId(sheet.id)}>
           {sheet.content}
-        </SheetFrame>
+        </GuardedSheet>
       )}
     </OpenSheetContext>
   );

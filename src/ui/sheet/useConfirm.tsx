@@ -1,26 +1,13 @@
 import { TrashIcon } from '../icons';
-import { Message, type MessageProps } from '../StateView';
-import { SheetActions } from './sheetContent';
+import { Confirmation, type Question } from './Confirmation';
 import { useOpenSheet } from './SheetProvider';
-
-interface Confirmation extends MessageProps {
-  confirmLabel: string;
-  cancelLabel?: string;
-}
 
 /** Returns a function that asks a question and resolves, once its sheet has closed, to the answer. */
 export function useConfirm() {
   const openSheet = useOpenSheet();
-  return async ({ confirmLabel, cancelLabel = 'Cancel', ...messageProps }: Confirmation) => {
-    const variant = messageProps.tone === 'danger' ? 'destructive' : 'primary';
+  return async (question: Question) => {
     const isConfirmed = await openSheet<boolean>((closeSheet) => (
-      <>
-        <Message {...messageProps} />
-        <SheetActions
-          primary={{ label: confirmLabel, variant, onPress: () => closeSheet(true) }}
-          secondary={{ label: cancelLabel, onPress: closeSheet }}
-        />
-      </>
+      <Confirmation {...question} onAnswer={closeSheet} />
     ));
     return isConfirmed === true;
   };

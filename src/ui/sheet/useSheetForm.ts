@@ -6,7 +6,7 @@ import { useAction } from '../useAction';
 
 /**
  * Saves a form inside a sheet. `fieldErrors` appear after the first attempt. A failed save keeps
- * the sheet and its text, and reports in `saveError` because a toast would sit behind the sheet.
+ * the sheet and its text, and reports in `saveError`.
  */
 export function useSheetForm<Errors extends Record<string, string | null>>(
   errors: Errors,

@@ -7,17 +7,17 @@ import { IconButton } from '../IconButton';
 import { CircleAlertIcon, XIcon } from '../icons';
 import { layout } from '../layout';
 import { Text } from '../Text';
-import { MOTION_DURATION_MS, RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { MOTION_DURATION_MS, RADII } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { Touchable } from '../Touchable';
 import { useShowToast, VisibleToastContext } from './ToastProvider';
 
-export function ToastOutlet() {
+export function ToastOutlet({ isErrorOnly = false }: { isErrorOnly?: boolean }) {
   const { colors, isMotionEnabled } = useTheme();
   const toast = use(VisibleToastContext);
   const showToast = useShowToast();
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
+  if (!toast || !isFocused || (isErrorOnly && !toast.isError)) return null;
 
   const { message, isError, action } = toast;
   const runAction = () => {
@@ -57,15 +57,7 @@ export function ToastOutlet() {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    bottom: 8,
-    padding: 4,
-    paddingLeft: 16,
-    borderRadius: RADII.button,
-  },
+  toast: { padding: 4, paddingLeft: 16, borderRadius: RADII.button },
   message: { flex: 1, marginVertical: 8 },
   action: { paddingHorizontal: 12 },
 });

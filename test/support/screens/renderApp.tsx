@@ -2,6 +2,7 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import { act, configure, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { LaunchGate } from '@/screens/root/LaunchGate';
 
@@ -17,6 +18,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => {
   setWindowSize({ width: 390, height: 844 });
+  setKeyboardHeight(0);
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
   AccessibilityInfo.announceForAccessibility.mockClear();
 });
@@ -24,6 +26,13 @@ beforeEach(() => {
 export function setWindowSize({ width, height, fontScale = 1 }) {
   const metrics = { width, height, fontScale, scale: 2 };
   act(() => Dimensions.set({ window: metrics, screen: metrics }));
+}
+
+/** Takes effect at the next render. */
+export function setKeyboardHeight(height) {
+  useKeyboardState.mockImplementation((selectValue) =>
+    selectValue({ height, isVisible: height > 0 }),
+  );
 }
 
 /** Launches the services without a screen, so that a test can arrange their state first. */

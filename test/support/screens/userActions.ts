@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { flushUpdates } from './renderApp';
 
@@ -14,7 +15,7 @@ async function pressControl(role, name) {
 export const pressButton = (name) => pressControl('button', name);
 export const selectOption = (name) => pressControl('radio', name);
 export const toggleSwitch = (name) => pressControl('switch', name);
-export const openTab = (name) => pressControl('tab', name);
+export const openTab = (name) => pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 /** Delivers both taps before React renders the first. */
 export async function doubleTapButton(name) {
