@@ -22,9 +22,10 @@ import { useDuplicateSearch } from './useDuplicateSearch';
 export function AnalyzerScreen() {
   const { items } = useStaging();
   const duplicateSearch = useDuplicateSearch();
-  const { groups, wastedBytes, search } = duplicateSearch;
+  const { groups, wastedBytes, search, isSearching } = duplicateSearch;
   const rows = useMemo(() => listDuplicateRows(groups), [groups]);
   const isWasteKnown = wastedBytes > 0 || search.value?.isPartial === false;
+  const wasteText = isWasteKnown ? formatBytes(wastedBytes) : 'Unknown';
 
   const listHeader = (
     <>
@@ -35,13 +36,7 @@ export function AnalyzerScreen() {
         />
         <FigureCard
           label="You could trim"
-          value={
-            search.status === 'loading'
-              ? 'Checking…'
-              : isWasteKnown
-                ? formatBytes(wastedBytes)
-                : 'Unknown'
-          }
+          value={isSearching ? 'Checking…' : wasteText}
           isHighlighted={wastedBytes > 0}
         />
       </View>

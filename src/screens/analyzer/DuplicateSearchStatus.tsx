@@ -17,9 +17,14 @@ import type { useDuplicateSearch } from './useDuplicateSearch';
 type DuplicateSearch = ReturnType<typeof useDuplicateSearch>;
 
 /** Shows nothing once a complete search has found duplicates: their list is the result. */
-export function DuplicateSearchStatus({ search, groups, progress, cancelSearch }: DuplicateSearch) {
-  if (search.status === 'loading')
-    return <SearchProgress progress={progress} cancelSearch={cancelSearch} />;
+export function DuplicateSearchStatus({
+  search,
+  isSearching,
+  groups,
+  progress,
+  cancelSearch,
+}: DuplicateSearch) {
+  if (isSearching) return <SearchProgress progress={progress} cancelSearch={cancelSearch} />;
 
   const incompleteCause = getIncompleteCause(search);
   if (incompleteCause !== null) {

@@ -1,13 +1,16 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { sumBy } from 'remeda';
+import { useCallback, useRef, useState } from 'react';
+import { chunk, sumBy } from 'remeda';
 import { proxy } from 'valtio';
 
 import { useServices } from '@/services/ServicesContext';
 import { findDuplicates, getWastedBytes } from '@/staging/duplicates/findDuplicates';
 import { selectStagedGroups } from '@/staging/duplicates/selectStagedGroups';
 import { useAsyncValue } from '@/ui/useAsyncValue';
+import { mapTimeSliced } from '@/zip/runtime/timeSlicing';
 
 import { useStaging } from '../common/useStaging';
+
+const GROUPS_PER_CHUNK = 2000;
 
 /** Searches on mount and after each addition. A removal only filters the result. */
 export function useDuplicateSearch() {
@@ -36,12 +39,20 @@ export function useDuplicateSearch() {
     ),
   );
 
-  const groups = useMemo(
-    () => selectStagedGroups(search.value?.groups ?? [], items),
-    [search.value, items],
+  const report = search.value;
+  const { latestValue: selection } = useAsyncValue(
+    useCallback(async () => {
+      const chunks = chunk(report?.groups ?? [], GROUPS_PER_CHUNK);
+      const stagedChunks = await mapTimeSliced(chunks, (groups) =>
+        selectStagedGroups(groups, items),
+      );
+      return { report, groups: stagedChunks.flat() };
+    }, [report, items]),
   );
+  const groups = selection?.groups ?? [];
   return {
     search,
+    isSearching: search.status === 'loading' || selection?.report !== report,
     progress,
     groups,
     wastedBytes: sumBy(groups, getWastedBytes),
