@@ -108,6 +108,18 @@ it('preselects the weekly plan for a premium tool', async () => {
   expect(await findControl('radio', 'Weekly unlimited, $2.99')).toBeChecked();
 });
 
+it('reports the approval of a pending credit while it stays open for a premium tool', async () => {
+  await renderApp(device, '/paywall?reason=metadata');
+  await selectOption('1 credit, $0.99');
+  device.store.mode = 'pending';
+  await pressButton(BUY_CREDIT);
+  await screen.findByText('Payment pending');
+
+  await flushUpdates(() => device.store.approvePendingPurchases());
+
+  await expectText('1 credit added');
+});
+
 it('shows the general heading for an unknown reason in a link', async () => {
   await renderApp(device, '/paywall?reason=constructor');
 
@@ -117,16 +129,14 @@ it('shows the general heading for an unknown reason in a link', async () => {
 it('restores a plan that was bought on another device', async () => {
   await renderApp(device);
   await pressButton('0 credits');
-  jest
-    .spyOn(device.store, 'getOwnedPurchases')
-    .mockResolvedValue([
-      {
-        productId: 'unlimited_lifetime',
-        purchaseToken: 'token',
-        purchaseState: 'PURCHASED',
-        acknowledged: true,
-      },
-    ]);
+  jest.spyOn(device.store, 'getOwnedPurchases').mockResolvedValue([
+    {
+      productId: 'unlimited_lifetime',
+      purchaseToken: 'token',
+      purchaseState: 'PURCHASED',
+      acknowledged: true,
+    },
+  ]);
 
   await pressButton('Restore purchases');
 

@@ -17,6 +17,17 @@ interface CheckoutNotice {
   description?: string;
 }
 
+interface PendingOrder {
+  productId: ProductId;
+  previousCredits: number;
+}
+
+const CREDIT_NOTICE: CheckoutNotice = {
+  tone: 'success',
+  icon: CircleCheckIcon,
+  title: '1 credit added',
+};
+
 const PENDING_NOTICE: CheckoutNotice = {
   tone: 'warning',
   icon: HourglassIcon,
@@ -32,7 +43,7 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
   const { entitlementService, settingsService } = useServices();
   const [initialEntitlement] = useState(() => entitlementService.getEntitlement());
   const [notice, setNotice] = useState<CheckoutNotice | null>(null);
-  const [pendingProductId, setPendingProductId] = useState<ProductId | null>(null);
+  const [pendingOrder, setPendingOrder] = useState<PendingOrder | null>(null);
   const isFocused = useIsFocused();
   const closeScreen = useCloseScreen();
 
@@ -41,6 +52,15 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
     (initialEntitlement.planStatus !== 'active' || initialEntitlement.plan !== entitlement.plan);
   const hasNewCredit = entitlement.credits > initialEntitlement.credits;
   const shouldClose = isFocused && (hasNewPlan || (hasNewCredit && !isPlanRequired));
+
+  // An approved credit leaves the Paywall open when the user came for a plan.
+  if (
+    pendingOrder?.productId === 'credit_single' &&
+    entitlement.credits > pendingOrder.previousCredits
+  ) {
+    setPendingOrder(null);
+    setNotice(CREDIT_NOTICE);
+  }
 
   useEffect(() => {
     if (!shouldClose) return;
@@ -61,12 +81,12 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
     showOutcome(async () => {
       const outcome = await entitlementService.buyProduct(productId);
       if (outcome === 'pending') {
-        setPendingProductId(productId);
+        setPendingOrder({ productId, previousCredits: entitlement.credits });
         return PENDING_NOTICE;
       }
       if (outcome === 'cancelled' || productId !== 'credit_single' || !isPlanRequired) return null;
       settingsService.playHaptic('success');
-      return { tone: 'success', icon: CircleCheckIcon, title: '1 credit added' };
+      return CREDIT_NOTICE;
     }),
   );
 
@@ -81,7 +101,7 @@ export function useCheckout(entitlement: EntitlementState, isPlanRequired: boole
 
   return {
     notice,
-    pendingProductId,
+    pendingProductId: pendingOrder?.productId ?? null,
     buyProduct,
     isBuying: isBuying || shouldClose,
     restorePurchases,
