@@ -20,7 +20,7 @@ export async function captureMainPath(app, samples, captureScreen) {
     await captureScreen('create');
     await app.simulateConditions({ speed: 'slow' });
   });
-  await app.expectText(/^[4-9]\d%$/);
+  await app.expectText(/^Pier \d+\.csv$/);
   await app.simulateConditions({ speed: 'paused' });
   await captureScreen('progress');
   await app.simulateConditions({ speed: 'normal' });

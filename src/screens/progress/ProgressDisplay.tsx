@@ -29,7 +29,9 @@ interface ProgressDisplayProps {
 
 export function ProgressDisplay({ archiveName, liveProgress, isComplete }: ProgressDisplayProps) {
   const { colors, isMotionEnabled } = useTheme();
-  const { isShort } = useSizeClass();
+  const { isShort, isWide } = useSizeClass();
+  const isSideBySide = isShort && isWide;
+  const gap = isShort ? 12 : 28;
   const progress = useSnapshot(liveProgress);
   const fraction = isComplete ? 1 : getProgressFraction(progress);
   const percent = Math.floor(fraction * 100);
@@ -66,7 +68,7 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
   );
 
   return (
-    <View style={{ gap: isShort ? 12 : 28 }}>
+    <View style={[isSideBySide && layout.row, { gap }]}>
       {isMotionEnabled ? (
         <View {...getProgressAccessibilityProps('Build progress', percent)} style={layout.center}>
           <ZipperRing fraction={fraction} size={isShort ? 230 : 300}>
@@ -79,17 +81,19 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
           <ProgressBar label="Build progress" fraction={fraction} height={12} />
         </Card>
       )}
-      <View style={[layout.center, { gap: 4 }]}>
-        <FileName name={archiveName} variant="title" />
-        <Text color="textSecondary" align="center">
-          {isComplete ? 'Your ZIP is ready' : describePhase(progress)}
-        </Text>
-      </View>
-      {progress.phase !== 'queued' && (
-        <View aria-hidden={isComplete} style={isComplete && layout.invisible}>
-          <CurrentFileCard {...progress} />
+      <View style={[isSideBySide && layout.fill, { gap }]}>
+        <View style={[layout.center, { gap: 4 }]}>
+          <FileName name={archiveName} variant="title" />
+          <Text color="textSecondary" align="center">
+            {isComplete ? 'Your ZIP is ready' : describePhase(progress)}
+          </Text>
         </View>
-      )}
+        {progress.phase !== 'queued' && (
+          <View aria-hidden={isComplete} style={isComplete && layout.invisible}>
+            <CurrentFileCard {...progress} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
