@@ -248,6 +248,8 @@ describe('11. Background alert', () => {
 
     device.system.enterBackground();
     device.resumeCompression();
+    // The router's queue is global: a navigation left in it would run in the next test.
+    await findControl('heading', 'Preview');
 
     await waitFor(() =>
       expect(device.adapters.notifications.showNotification).toHaveBeenCalledWith(
