@@ -1,6 +1,6 @@
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { sortTimeSliced } from '@/common/timeSlicedLoops';
 import { getNameKey } from '@/zip/manifest/entryNames';
-import { sortTimeSliced } from '@/zip/runtime/timeSlicing';
 import { getNaturalSortKey } from '@/zip/sources/sortByName';
 
 import type { ArchiveEntry } from './Archive';

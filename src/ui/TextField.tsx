@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   input: { minHeight: MIN_TARGET_SIZE, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
   field: { gap: 6 },
   frame: { paddingRight: 4, borderWidth: 1, borderRadius: RADII.button },
-  framedInput: { minHeight: 50, paddingLeft: 14 },
+  framedInput: { minWidth: 0, minHeight: 50, paddingLeft: 14 },
 });

@@ -1,5 +1,7 @@
 import { sumBy } from 'remeda';
 
+import { mapTimeSliced } from '@/common/timeSlicedLoops';
+
 import { type LocatedEntry, readArchiveEntries } from './archive/readArchive';
 import { describeArchive, writeArchive } from './archive/writeArchive';
 import type { EntryHeader } from './format/EntryHeader';
@@ -7,7 +9,6 @@ import { decodeUtf8 } from './format/utf8';
 import { createBufferedReader, withReader } from './io/readers';
 import { sanitizeEntryName } from './manifest/entryNames';
 import { PathRegistry } from './manifest/PathRegistry';
-import { mapTimeSliced } from './runtime/timeSlicing';
 import type { Workspace } from './runtime/Workspace';
 import { validateComment } from './validateComment';
 import type { RewriteRequest, WrittenArchive } from './ZipEngine';

@@ -1,7 +1,7 @@
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { forEachTimeSliced, mapTimeSliced } from '@/common/timeSlicedLoops';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { BuildWarning, WarningReason } from '@/zip/manifest/BuildManifest';
-import { forEachTimeSliced, mapTimeSliced } from '@/zip/runtime/timeSlicing';
 import type { BuildOutput, BuiltArchive } from '@/zip/ZipEngine';
 
 import { getParentPath } from '../entryTree';

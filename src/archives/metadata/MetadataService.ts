@@ -1,11 +1,11 @@
 import { assertValidInput } from '@/common/assertValidInput';
 import { ignoreFailure } from '@/common/ignoreFailure';
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { mapTimeSliced } from '@/common/timeSlicedLoops';
 import type { AppDatabase } from '@/database/openDatabase';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { EntitlementService } from '@/purchases/EntitlementService';
-import { mapTimeSliced } from '@/zip/runtime/timeSlicing';
 import { validateComment } from '@/zip/validateComment';
 import type { ZipEngine } from '@/zip/ZipEngine';
 

@@ -2,11 +2,11 @@ import { useCallback, useRef, useState } from 'react';
 import { chunk, sumBy } from 'remeda';
 import { proxy } from 'valtio';
 
+import { mapTimeSliced } from '@/common/timeSlicedLoops';
 import { useServices } from '@/services/ServicesContext';
 import { findDuplicates, getWastedBytes } from '@/staging/duplicates/findDuplicates';
 import { selectStagedGroups } from '@/staging/duplicates/selectStagedGroups';
 import { useAsyncValue } from '@/ui/useAsyncValue';
-import { mapTimeSliced } from '@/zip/runtime/timeSlicing';
 
 import { useStaging } from '../common/useStaging';
 

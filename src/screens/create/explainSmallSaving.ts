@@ -1,7 +1,7 @@
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { getFileCategory } from '@/common/fileCategory';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import { isResizablePhoto } from '@/zip/photos/isResizablePhoto';
-import { forEachTimeSliced } from '@/zip/runtime/timeSlicing';
 import type { CompressionOptions, SizeEstimate } from '@/zip/ZipEngine';
 
 const SMALL_SAVING_RATIO = 0.95;

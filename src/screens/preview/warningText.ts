@@ -1,6 +1,6 @@
 import type { ArchiveWarning } from '@/archives/Archive';
 import { formatCount } from '@/common/format';
-import { forEachTimeSliced } from '@/zip/runtime/timeSlicing';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 
 /** For each reason, its summary on Preview and its explanation beside one file. */
 const WARNING_TEXT: Record<

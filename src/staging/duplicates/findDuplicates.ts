@@ -1,9 +1,9 @@
 import { sumBy } from 'remeda';
 
 import { CancellationError } from '@/common/cancellation';
+import { forEachTimeSliced, sortTimeSliced } from '@/common/timeSlicedLoops';
 import { PlatformError } from '@/platform/PlatformError';
 import { isHiddenName } from '@/zip/manifest/entryNames';
-import { forEachTimeSliced, sortTimeSliced } from '@/zip/runtime/timeSlicing';
 import { listSourceFiles } from '@/zip/sources/listSourceFiles';
 
 import type { SourceReference, StagedItem } from '../StagedItem';

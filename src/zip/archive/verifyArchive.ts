@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@/common/AppError';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import type { FileSystem } from '@/platform/FileSystem';
 
 import type { CentralHeader } from '../format/decodeEntryHeaders';
@@ -6,7 +7,6 @@ import { assertFieldEquals } from '../format/fieldAssertions';
 import { getExistingFileInfo } from '../io/getExistingFileInfo';
 import { withReader } from '../io/readers';
 import { throwIfStorageFull } from '../runtime/throwIfStorageFull';
-import { forEachTimeSliced } from '../runtime/timeSlicing';
 import { ZipError } from '../ZipError';
 import type { AppendedEntry } from './ArchiveWriter';
 import { readCentralDirectory } from './readArchive';

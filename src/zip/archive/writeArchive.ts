@@ -1,5 +1,6 @@
+import { mapTimeSliced } from '@/common/timeSlicedLoops';
+
 import { OutputFile } from '../io/OutputFile';
-import { mapTimeSliced } from '../runtime/timeSlicing';
 import type { Workspace } from '../runtime/Workspace';
 import type { WrittenArchive } from '../ZipEngine';
 import { ArchiveWriter } from './ArchiveWriter';

@@ -7,8 +7,9 @@ import { measureSampleRatios, writeSampleFile } from '../compression/samples';
 import type { Workspace } from '../runtime/Workspace';
 import type { LocalFile } from '../sources/LocalFile';
 import { ignoreSourceError } from '../sources/SourceError';
+import type { BatchProgress } from './BatchProgress';
 import type { BuildContext } from './BuildContext';
-import { type Batch, MAX_BATCH_BYTES } from './createBatches';
+import { MAX_BATCH_BYTES } from './createBatches';
 
 /** Deflating takes some 20 times as long as storing, which a smaller saving does not justify. */
 const MAX_WORTHWHILE_RATIO = 0.98;
@@ -30,16 +31,17 @@ const NO_COMPRESSION: Compression = { deflateLevel: 0, expectedRatio: 1 };
 /** `firstFile` is the only file of a batch that is sampled or large. */
 export async function chooseCompression(
   { workspace, options, totalBytes }: BuildContext,
-  { policy, sourceBytes }: Batch,
+  progress: BatchProgress,
   firstFile: (LocalFile & { name: string }) | undefined,
 ): Promise<Compression> {
+  const { policy, sourceBytes } = progress.batch;
   if (policy === 'store' || firstFile === undefined) return NO_COMPRESSION;
   const deflateLevel = DEFLATE_LEVELS[options.level];
   if (policy === 'deflate' && sourceBytes <= MAX_BATCH_BYTES) {
     return { deflateLevel, expectedRatio: 1 };
   }
 
-  const expectedRatio = await measureFileRatio(workspace, firstFile, deflateLevel);
+  const expectedRatio = await measureFileRatio(workspace, firstFile, deflateLevel, progress);
   if (policy === 'deflate') return { deflateLevel, expectedRatio };
   if (expectedRatio > MAX_WORTHWHILE_RATIO) return NO_COMPRESSION;
 
@@ -57,6 +59,7 @@ async function measureFileRatio(
   workspace: Workspace,
   { uri, sizeBytes }: LocalFile,
   deflateLevel: DeflateLevel,
+  progress: BatchProgress,
 ): Promise<number> {
   const sliceCount = clamp(Math.round(sizeBytes / FILE_BYTES_PER_SLICE), SLICE_COUNT_RANGE);
   const offsets = times(sliceCount, (index) =>
@@ -68,6 +71,10 @@ async function measureFileRatio(
     sliceBytes: SLICE_BYTES,
   }).catch(ignoreSourceError);
   if (sampleUri === null) return 1;
-  const [ratio = 1] = await measureSampleRatios(workspace, [sampleUri], deflateLevel);
+  // A sample queues for the native library as a batch does.
+  progress.startStage('waiting');
+  const [ratio = 1] = await measureSampleRatios(workspace, [sampleUri], deflateLevel, () =>
+    progress.startStage('compressing'),
+  );
   return ratio;
 }

@@ -1,10 +1,10 @@
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import { isContentUri } from '@/common/uri';
 
 import { type CompressionPolicy, getCompressionPolicy } from '../compression/compressionPolicy';
 import type { ManifestFile } from '../manifest/BuildManifest';
 import { getNameKey } from '../manifest/entryNames';
 import { shouldResize } from '../photos/createSmallerPhoto';
-import { forEachTimeSliced } from '../runtime/timeSlicing';
 import type { CompressionOptions } from '../ZipEngine';
 
 /** Android rewrites the batch archive's central directory after each file. */

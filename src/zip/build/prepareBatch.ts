@@ -43,10 +43,8 @@ export async function prepareBatch(
     prepareFile(context, file, progress),
   );
 
-  // A sample queues for the native library as a batch does.
-  progress.startStage('waiting');
   const firstFile = files[0] && { name: files[0].file.source.name, ...files[0].content };
-  const compression = await chooseCompression(context, batch, firstFile);
+  const compression = await chooseCompression(context, progress, firstFile);
   const isStored = compression.deflateLevel === 0;
   return { files: isStored ? await omitOversizedFiles(context, files) : files, compression };
 }

@@ -1,6 +1,6 @@
+import { getExtension } from '@/common/fileCategory';
 import type { DeflateLevel } from '@/platform/NativeZip';
 
-import { getExtension } from '../manifest/entryNames';
 import type { CompressionLevel } from '../ZipEngine';
 
 export const DEFLATE_LEVELS: Record<CompressionLevel, DeflateLevel> = {

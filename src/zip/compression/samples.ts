@@ -33,9 +33,10 @@ export async function measureSampleRatios(
   workspace: Workspace,
   sampleUris: string[],
   deflateLevel: DeflateLevel,
+  onStart?: () => void,
 ): Promise<number[]> {
   const request = { sourceUris: sampleUris, deflateLevel, password: null };
-  const archive = await createBatchArchive(workspace, request);
+  const archive = await createBatchArchive(workspace, request, onStart);
   for (const uri of [archive.uri, ...sampleUris]) await workspace.fileSystem.deleteFile(uri);
   return archive.entries.map(({ payload: { compressedBytes, originalBytes } }) =>
     compressedBytes < originalBytes ? compressedBytes / originalBytes : 1,

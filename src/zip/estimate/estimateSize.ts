@@ -1,5 +1,7 @@
 import { sum } from 'remeda';
 
+import { getExtension } from '@/common/fileCategory';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import { isContentUri } from '@/common/uri';
 
 import {
@@ -10,7 +12,6 @@ import {
 import { AES_PAYLOAD_OVERHEAD_BYTES, END_RECORD_FIXED_BYTES } from '../format/constants';
 import { getEntrySizeBytes } from '../format/encodeEntryHeaders';
 import type { BuildManifest, ManifestFile } from '../manifest/BuildManifest';
-import { getExtension } from '../manifest/entryNames';
 import { packItems } from '../parts/packItems';
 import {
   assertUsableSizeLimit,
@@ -18,7 +19,6 @@ import {
   getPartCapacityBytes,
 } from '../parts/sizeLimit';
 import { shouldResize } from '../photos/createSmallerPhoto';
-import { forEachTimeSliced } from '../runtime/timeSlicing';
 import type { Workspace } from '../runtime/Workspace';
 import type { SourceFile } from '../sources/SourceNode';
 import type { CompressionLevel, CompressionOptions, SizeEstimate } from '../ZipEngine';

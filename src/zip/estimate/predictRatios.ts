@@ -1,7 +1,8 @@
 import { meanBy, sumBy } from 'remeda';
 
-import { getExtension } from '../manifest/entryNames';
-import { forEachTimeSliced } from '../runtime/timeSlicing';
+import { getExtension } from '@/common/fileCategory';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
+
 import type { SourceFile } from '../sources/SourceNode';
 
 /** One byte of one file, which stands for an equal share of its group's bytes. */

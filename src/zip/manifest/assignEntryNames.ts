@@ -1,4 +1,5 @@
-import { forEachTimeSliced, mapTimeSliced } from '../runtime/timeSlicing';
+import { forEachTimeSliced, mapTimeSliced } from '@/common/timeSlicedLoops';
+
 import { addCopyNumber, getNameKey, normalizeName, sanitizeEntryName } from './entryNames';
 
 interface NamedNode<Node> {

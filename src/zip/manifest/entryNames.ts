@@ -75,11 +75,6 @@ export function splitExtension(name: string): { stem: string; extension: string 
     : { stem: name, extension: '' };
 }
 
-/** Returns the extension in lower case, without its dot. */
-export function getExtension(name: string): string {
-  return splitExtension(name).extension.slice(1).toLowerCase();
-}
-
 /** Inserts `suffix` before the extension, and truncates the stem until the name fits. */
 function fitName(name: string, suffix = ''): string {
   const { stem, extension } = splitExtension(name);

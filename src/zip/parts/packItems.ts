@@ -1,8 +1,7 @@
 import { sortedIndexWith } from 'remeda';
 
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
-
-import { forEachTimeSliced, mapTimeSliced, sortTimeSliced } from '../runtime/timeSlicing';
+import { forEachTimeSliced, mapTimeSliced, sortTimeSliced } from '@/common/timeSlicedLoops';
 
 interface SizedItem<Item> {
   item: Item;

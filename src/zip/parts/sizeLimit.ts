@@ -1,8 +1,9 @@
+import { mapTimeSliced } from '@/common/timeSlicedLoops';
+
 import { END_RECORD_FIXED_BYTES } from '../format/constants';
 import { getEntrySizeBytes } from '../format/encodeEntryHeaders';
 import { EMPTY_PAYLOAD } from '../format/EntryHeader';
 import type { BuildManifest } from '../manifest/BuildManifest';
-import { mapTimeSliced } from '../runtime/timeSlicing';
 import { ZipError } from '../ZipError';
 
 /** Returns how many bytes of entries, headers included, fit in an archive of that size. */

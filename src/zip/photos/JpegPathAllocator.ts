@@ -1,12 +1,9 @@
+import { getExtension } from '@/common/fileCategory';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
+
 import type { BuildManifest } from '../manifest/BuildManifest';
-import {
-  createUniqueName,
-  getExtension,
-  sanitizeEntryName,
-  splitExtension,
-} from '../manifest/entryNames';
+import { createUniqueName, sanitizeEntryName, splitExtension } from '../manifest/entryNames';
 import { PathRegistry } from '../manifest/PathRegistry';
-import { forEachTimeSliced } from '../runtime/timeSlicing';
 
 const JPEG_EXTENSIONS = new Set(['jpg', 'jpeg']);
 

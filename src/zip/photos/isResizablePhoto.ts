@@ -1,4 +1,4 @@
-import { getExtension } from '../manifest/entryNames';
+import { getExtension } from '@/common/fileCategory';
 
 // GIF and WebP are often animated or transparent, and a RAW file is kept for its sensor data.
 const PHOTO_EXTENSIONS = new Set(['jpg', 'jpeg', 'heic', 'heif', 'png']);

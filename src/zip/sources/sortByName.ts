@@ -1,4 +1,4 @@
-import { sortTimeSliced } from '../runtime/timeSlicing';
+import { sortTimeSliced } from '@/common/timeSlicedLoops';
 
 const NUMBER_WIDTH = 20;
 

@@ -196,3 +196,14 @@ describe('progress', () => {
     });
   });
 });
+
+it('reports no wait while its own sample is being compressed', async () => {
+  const harness = createEngineHarness({ 'large.bin': createRandomContent(1_000_000) });
+  const { updates, hasPhase, onProgress } = createProgressLog();
+  const { resumeBuild } = await startSuspendedBuild(harness, { onProgress });
+
+  await waitUntil(() => updates.length >= 6);
+  await resumeBuild();
+
+  expect(hasPhase('waiting')).toBe(false);
+});

@@ -20,7 +20,7 @@ function denyAccess(harness, directoryName) {
   };
 }
 
-const listPaths = (tree) => listSourceFiles(tree).map(({ path }) => path);
+const listPaths = (tree) => Array.from(listSourceFiles(tree), ({ path }) => path);
 
 describe('scanDirectory', () => {
   it.each(['file', 'content'])('reads a %s:// tree under its display names', async (scheme) => {

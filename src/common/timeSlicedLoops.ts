@@ -1,4 +1,4 @@
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { isTimeSliceExpired, yieldToEventLoop } from './timeSlice';
 
 const MAX_UNINTERRUPTED_SORT_LENGTH = 2048;
 
