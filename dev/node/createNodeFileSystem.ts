@@ -4,7 +4,6 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { joinUri } from '@/common/uri';
-import { MIN_ASYNC_DELETION_BYTES } from '@/device/files/deletionThreshold';
 import type {
   DirectoryChild,
   FileInfo,
@@ -24,7 +23,7 @@ const ERROR_CODES: Partial<Record<string, PlatformErrorCode>> = {
 
 /**
  * Real files beneath `rootDirectoryPath`. Every call that blocks the JavaScript thread on a phone
- * does so here. A copy, and the deletion of a directory or a large file, do not.
+ * does so here. A copy and a deletion do not.
  */
 export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
   const createStorageDirectory = (name: string) => {
@@ -62,7 +61,7 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
         if (fs.existsSync(destinationPath)) throw new Error(`${destinationUri} already exists`);
         fs.renameSync(fileURLToPath(sourceUri), destinationPath);
       }),
-    deleteFile: (uri) => mapErrors(() => deleteFile(fileURLToPath(uri))),
+    deleteFile: (uri) => mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true })),
     deleteDirectory: (uri) =>
       mapErrors(() => fs.promises.rm(fileURLToPath(uri), { force: true, recursive: true })),
     getFreeSpaceBytes: () =>
@@ -71,12 +70,6 @@ export function createNodeFileSystem(rootDirectoryPath: string): FileSystem {
         return bavail * bsize;
       }),
   };
-}
-
-async function deleteFile(filePath: string): Promise<void> {
-  const sizeBytes = fs.statSync(filePath, { throwIfNoEntry: false })?.size ?? 0;
-  if (sizeBytes < MIN_ASYNC_DELETION_BYTES) fs.rmSync(filePath, { force: true });
-  else await fs.promises.rm(filePath, { force: true });
 }
 
 async function listDirectory(directoryUri: string): Promise<DirectoryChild[]> {
