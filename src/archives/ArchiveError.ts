@@ -5,7 +5,7 @@ const USER_MESSAGES = {
   ARCHIVE_NOT_READY: "This archive hasn't finished building.",
   ARCHIVE_BUSY: 'This archive is being edited or exported. Try again in a moment.',
   ARCHIVE_FILE_MISSING:
-    "This archive's file is missing or damaged. Nothing was charged. Build it again.",
+    "This archive's file is missing or damaged. Build it again.",
   ARCHIVE_FILE_NOT_DELETED:
     "The archive is deleted, but its storage couldn't be freed. That happens when you next open the app.",
   CREDIT_NOT_RESTORED:

@@ -31,6 +31,8 @@ interface IconTileProps {
   icon: Icon;
   color: string;
   backgroundColor?: string;
+  /** Adds the high-contrast border. */
+  isOutlined?: boolean;
   size?: number;
 }
 
@@ -38,13 +40,19 @@ export function IconTile({
   icon: TileIcon,
   color,
   backgroundColor = getTintColor(color),
+  isOutlined,
   size = TILE_SIZE,
 }: IconTileProps) {
+  const { outline } = useTheme();
   const borderRadius = (RADII.tile * size) / TILE_SIZE;
   return (
     <View
       aria-hidden
-      style={[layout.center, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[
+        layout.center,
+        isOutlined && { ...outline, borderColor: color },
+        { width: size, height: size, borderRadius, backgroundColor },
+      ]}
     >
       <TileIcon size={size / 2} color={color} />
     </View>

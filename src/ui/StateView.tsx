@@ -28,6 +28,7 @@ export function Message({ icon, tone = 'accent', illustration, title, message }:
             icon={icon}
             color={colors[TONE_COLORS[tone].foreground]}
             backgroundColor={colors[TONE_COLORS[tone].background]}
+            isOutlined
             size={60}
           />
         )}

@@ -35,7 +35,8 @@ export function useSizeClass() {
     isExtraWide: width >= 1000,
     /** A small phone, or large text on any phone. */
     isNarrow: width / fontScale < 350,
-    isShort: height < 700,
+    /** Little height for the size of the text. */
+    isShort: height < 700 || height / fontScale < 560,
     /** Controls that sit side by side no longer fit, and stack. */
     isLargeText: fontScale >= 1.4,
   };

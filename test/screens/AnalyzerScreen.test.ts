@@ -69,5 +69,5 @@ it('marks the list partial when hashing is cancelled', async () => {
   await pressButton('Cancel');
   resumeHashing();
 
-  await expectText('This list is partial');
+  await expectText('The duplicate list is partial');
 });

@@ -160,6 +160,17 @@ describe('exporting with a credit', () => {
   });
 });
 
+it('offers no export for an archive whose file is gone', async () => {
+  const archive = await buildArchive(device);
+  const { fileSystem } = device.adapters;
+  await fileSystem.deleteDirectory(joinUri(fileSystem.documentDirectoryUri, 'archives'));
+
+  await renderApp(device, `/preview/${archive.id}`);
+  await findControl('heading', "This ZIP can't be opened");
+
+  expect(screen.queryByText('Export / Share')).toBeNull();
+});
+
 it('clears Staging on "Start a new ZIP"', async () => {
   await openPreview();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildArchive, stageFiles } from '../support/scenarios';
+import { buildArchive } from '../support/scenarios';
 import { launchPhone, renderApp, setWindowSize } from '../support/screens/renderApp';
 import { expectHeading, openTab, pressButton } from '../support/screens/userActions';
 
@@ -40,12 +40,12 @@ describe.each([
   });
 });
 
-it('shows no second pane on a phone in landscape', async () => {
+it('shows Recents without a second pane on a phone in landscape', async () => {
   const device = await launchPhone();
-  await stageFiles(device, { 'a.txt': 'text' });
+  await buildArchive(device);
   setWindowSize({ width: 844, height: 390 });
 
-  await renderApp(device);
+  await renderApp(device, '/recents');
 
-  expect(screen.queryByText('Largest items')).toBeNull();
+  expect(screen.queryByText('Contents')).toBeNull();
 });

@@ -41,9 +41,9 @@ async function captureLongNames(app, samples, captureScreen) {
   await captureScreen('analyzer-hashing');
   await app.pressButton('Cancel');
   await app.simulateConditions({ speed: 'normal' });
-  await app.expectText('This list is partial');
+  await app.expectText('The duplicate list is partial');
   await captureScreen('analyzer-partial');
-  await app.pressButton('This list is partial');
+  await app.pressButton('The duplicate list is partial');
   await captureScreen('analyzer-long-names');
   await app.pressButton('Back');
   await app.simulateConditions({ speed: 'paused' });

@@ -13,6 +13,7 @@ export async function capturePremiumTools(app, samples, captureScreen) {
 
   await app.endWeeklyPlan();
   await app.openTab('Rules');
+  await app.getControl('heading', 'Your weekly plan has ended').scrollIntoViewIfNeeded();
   await captureScreen('rules-plan-ended');
   await app.openPath('/shortcuts');
   await captureScreen('shortcuts-plan-ended');
@@ -96,5 +97,6 @@ async function captureMetadataEditor(app, captureScreen) {
   await captureScreen('metadata');
   await app.pressButton('Save changes');
   await app.expectText('Changes saved');
+  await app.pressButton('Dismiss');
   await app.pressButton('Back');
 }

@@ -33,7 +33,7 @@ export function DuplicateSearchStatus({
         <Banner
           tone="warning"
           icon={CircleAlertIcon}
-          title="This list is partial"
+          title="The duplicate list is partial"
           description={`${incompleteCause} Tap to check again.`}
           isAlert
           onPress={search.reloadValue}

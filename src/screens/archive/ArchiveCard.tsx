@@ -43,6 +43,7 @@ export function ArchiveCard({
   const { buildService } = useServices();
   const { isNarrow } = useSizeClass();
   const { planStatus } = useEntitlement();
+  const badgeInset = { paddingLeft: isNarrow ? CARD_PADDING : 62 };
   const liveProgress =
     archive.status === 'building' ? buildService.findJob(archive.id)?.progress : undefined;
 
@@ -69,19 +70,17 @@ export function ArchiveCard({
                 {describeArchive(archive)}
               </Text>
             )}
-            {archive.isEncrypted && archive.status === 'ready' && (
-              <View style={styles.protection}>
-                <ProtectedBadge />
-              </View>
-            )}
           </View>
         </Touchable>
         <ArchiveMenuButton archive={archive} actions={actions} />
       </View>
+      {archive.isEncrypted && archive.status === 'ready' && (
+        <View style={[styles.protection, badgeInset]}>
+          <ProtectedBadge />
+        </View>
+      )}
       {!liveProgress && (
-        <View
-          style={[layout.splitRow, styles.statusRow, isNarrow && { paddingLeft: CARD_PADDING }]}
-        >
+        <View style={[layout.splitRow, styles.statusRow, badgeInset]}>
           <Badge {...getStatusBadge(archive, planStatus === 'active')} />
           {archive.status === 'ready' && (
             <Button
@@ -139,7 +138,8 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, marginBottom: CARD_GAP, paddingBottom: 6 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 14, paddingRight: 4 },
   summary: { alignItems: 'flex-start', paddingLeft: CARD_PADDING },
-  statusRow: { minHeight: 44, paddingLeft: 62, paddingRight: CARD_PADDING },
+  statusRow: { minHeight: 44, paddingRight: CARD_PADDING },
   protection: { flexDirection: 'row', marginTop: 10 },
-  liveProgress: { gap: 12, paddingBottom: 14 },
+  // The bar extends beneath the menu button, to the card's padding.
+  liveProgress: { gap: 12, marginRight: -32, paddingBottom: 14 },
 });

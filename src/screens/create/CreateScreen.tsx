@@ -89,14 +89,23 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
 
   return (
     <Screen
-      isForm
       header={<StackHeader title="Create ZIP" />}
       footer={
-        <BuildFooter
-          settings={{ name, skipHidden, ruleId: rule?.id ?? null, compression }}
-          plan={plan}
-          estimate={estimate}
-        />
+        <>
+          {plan.latestValue && estimate.latestValue && (
+            <PlanNotice
+              plan={plan.latestValue}
+              estimate={estimate.latestValue}
+              compression={compression}
+              sheets={sheets}
+            />
+          )}
+          <BuildFooter
+            settings={{ name, skipHidden, ruleId: rule?.id ?? null, compression }}
+            plan={plan}
+            estimate={estimate}
+          />
+        </>
       }
     >
       <ScrollContent>
@@ -131,17 +140,7 @@ function CreateFormScreen({ initialRuleId }: { initialRuleId: string | null }) {
           </Text>
         </Card>
         <SectionHeader title="Options" />
-        <View style={layout.stack}>
-          <OptionRows form={form} sheets={sheets} rule={rule} hiddenCount={hiddenCount} />
-          {plan.latestValue && estimate.latestValue && (
-            <PlanNotice
-              plan={plan.latestValue}
-              estimate={estimate.latestValue}
-              compression={compression}
-              sheets={sheets}
-            />
-          )}
-        </View>
+        <OptionRows form={form} sheets={sheets} rule={rule} hiddenCount={hiddenCount} />
       </ScrollContent>
     </Screen>
   );

@@ -45,7 +45,7 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
   const finalName = createNameAllocator(archives)(sanitizeBaseName(name));
   const isOverflowing = name.length * fontScale > VISIBLE_NAME_LENGTH;
   // Yoga truncates the invisible copy of an overflowing name, which would misplace the extension.
-  const isExtensionInline = finalName === `${name}.zip` && !isOverflowing;
+  const isExtensionInline = errorMessage === null && finalName === `${name}.zip` && !isOverflowing;
   const variant = isNarrow ? 'button' : 'headline';
 
   function clearName() {
@@ -85,10 +85,10 @@ export function NameCard({ name, selectedPresetId, onChangeName, onSelectPreset 
           </View>
         </View>
         <View style={styles.clearButton}>
-          <IconButton icon={CircleXIcon} label="Clear name" onPress={clearName} />
+          {name !== '' && <IconButton icon={CircleXIcon} label="Clear name" onPress={clearName} />}
         </View>
       </View>
-      {(errorMessage !== null || !isExtensionInline) && (
+      {!isExtensionInline && (
         <View style={styles.inset}>
           <FieldError message={errorMessage} />
           {errorMessage === null && <Text variant="caption">Will be saved as {finalName}</Text>}

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { Banner } from '@/ui/Banner';
 import { InfoIcon, RulerIcon } from '@/ui/icons';
+import { useSizeClass } from '@/ui/layout';
 import { useAsyncValue } from '@/ui/useAsyncValue';
 import type { CompressionOptions, SizeEstimate } from '@/zip/ZipEngine';
 
@@ -19,6 +20,7 @@ interface PlanNoticeProps {
 
 /** Says why the result may disappoint, and opens the option that would change it. */
 export function PlanNotice({ plan, estimate, compression, sheets }: PlanNoticeProps) {
+  const { isShort } = useSizeClass();
   const { latestValue: smallSaving } = useAsyncValue(
     useCallback(
       () => explainSmallSaving(plan, estimate, compression),
@@ -32,7 +34,7 @@ export function PlanNotice({ plan, estimate, compression, sheets }: PlanNoticePr
         tone="warning"
         icon={RulerIcon}
         title={title}
-        description={message}
+        description={isShort ? undefined : message}
         isAlert
         onPress={sheets.editSizeLimit}
       />
@@ -44,7 +46,7 @@ export function PlanNotice({ plan, estimate, compression, sheets }: PlanNoticePr
       tone="accent"
       icon={InfoIcon}
       title="This ZIP won't be much smaller"
-      description={smallSaving.description}
+      description={isShort ? undefined : smallSaving.description}
       onPress={smallSaving.canShrinkPhotos ? sheets.editPhotoSize : undefined}
     />
   );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArchiveGlyph } from '@/ui/ArchiveGlyph';
 import { InfinityIcon, PencilIcon, SlidersHorizontalIcon, ZapIcon } from '@/ui/icons';
-import { layout, useSizeClass } from '@/ui/layout';
+import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme/ThemeProvider';
 
@@ -14,14 +14,6 @@ const BENEFITS = [
 ];
 
 export function PaywallHero({ title, pitch }: { title: string; pitch: string }) {
-  const { isShort } = useSizeClass();
-  if (isShort) {
-    return (
-      <Text role="heading" variant="title" align="center" style={styles.compactTitle}>
-        {title}
-      </Text>
-    );
-  }
   return (
     <View style={styles.hero}>
       <ArchiveGlyph height={72} />
@@ -54,6 +46,5 @@ export function BenefitList() {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: 8 },
   largeTitle: { fontSize: 28, lineHeight: 36 },
-  compactTitle: { marginBottom: 12 },
   benefits: { alignSelf: 'center', gap: 8, maxWidth: '100%', marginTop: 14, marginBottom: 20 },
 });

@@ -16,7 +16,9 @@ import { useSizeClass } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { ScrollContent } from '@/ui/screen/ScrollContent';
 import { StackHeader } from '@/ui/screen/StackHeader';
+import { SectionHeader } from '@/ui/SectionHeader';
 import { Message } from '@/ui/StateView';
+import { Text } from '@/ui/Text';
 import { useAsyncValue } from '@/ui/useAsyncValue';
 
 import { BenefitList, PaywallHero } from './PaywallHero';
@@ -46,19 +48,17 @@ export function PaywallScreen() {
   const selectedProduct =
     offeredProducts.find(({ productId }) => productId === selectedId) ?? offeredProducts[0];
   const isSelectionPending = selectedProduct?.productId === checkout.pendingProductId;
+  const balanceText = formatCount(entitlement.credits, 'credit');
+  const heading =
+    entitlement.planStatus === 'active' ? ACTIVE_PLAN_HEADING : PAYWALL_REASONS[reason];
   // A short screen shows the prices first.
   const { isShort } = useSizeClass();
 
   return (
     <Screen
-      isForm
       header={
-        <StackHeader exitKind="close">
-          <Pill
-            label={formatCount(entitlement.credits, 'credit')}
-            leadingIcon={TicketIcon}
-            isHighlighted
-          />
+        <StackHeader exitKind="close" title={isShort ? heading.title : undefined}>
+          {!isShort && <Pill label={balanceText} leadingIcon={TicketIcon} isHighlighted />}
         </StackHeader>
       }
       footer={
@@ -88,10 +88,12 @@ export function PaywallScreen() {
       }
     >
       <ScrollContent>
-        <PaywallHero
-          {...(entitlement.planStatus === 'active' ? ACTIVE_PLAN_HEADING : PAYWALL_REASONS[reason])}
-        />
-        {!isShort && <BenefitList />}
+        {!isShort && (
+          <>
+            <PaywallHero {...heading} />
+            <BenefitList />
+          </>
+        )}
         <View style={{ gap: 8 }}>
           {entitlement.planStatus === 'verificationRequired' && (
             <Banner
@@ -127,7 +129,15 @@ export function PaywallScreen() {
             />
           ))}
         </View>
-        {isShort && <BenefitList />}
+        {isShort && (
+          <>
+            <SectionHeader title="Weekly and Lifetime include" />
+            <BenefitList />
+            <Text variant="caption" align="center">
+              You have {balanceText}.
+            </Text>
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -18,7 +18,7 @@ import { createExampleName } from './createExampleName';
 const TOKEN_LABELS: Record<string, string> = {
   '{date}': 'Date',
   '{time}': 'Time',
-  '{count}': 'File count',
+  '{count}': 'Item count',
   '{first}': 'First item',
 };
 

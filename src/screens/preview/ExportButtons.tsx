@@ -4,12 +4,13 @@ import type { Archive } from '@/archives/Archive';
 import { decideExport, type ExportDecision } from '@/purchases/decideExport';
 import { Button } from '@/ui/Button';
 import { FolderDownIcon, ShareIcon } from '@/ui/icons';
-import { layout, useSizeClass } from '@/ui/layout';
+import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
 import { StartNewZipButton } from '../archive/StartNewZipButton';
 import type { ArchiveActions } from '../archive/useArchiveActions';
 import { useEntitlement } from '../paywall/useEntitlement';
+import { useFileCheck } from './useFileCheck';
 
 const CREDIT_PRICE_TEXT = 'Uses 1 credit. Exporting it again is free.';
 
@@ -22,7 +23,7 @@ const PRICE_TEXT: Record<ExportDecision, string> = {
 
 export function ExportButtons({ archive, actions }: { archive: Archive; actions: ArchiveActions }) {
   const decision = decideExport(archive, useEntitlement());
-  const { isShort } = useSizeClass();
+  if (useFileCheck(archive.id).status === 'failed') return null;
   return (
     <>
       <Button
@@ -30,11 +31,10 @@ export function ExportButtons({ archive, actions }: { archive: Archive; actions:
         icon={ShareIcon}
         onPress={() => actions.exportArchive(archive, 'shareSheet')}
       />
-      {!isShort && (
-        <Text variant="caption" align="center">
-          {PRICE_TEXT[decision]}
-        </Text>
-      )}
+
+      <Text variant="caption" align="center">
+        {PRICE_TEXT[decision]}
+      </Text>
       <View
         style={[
           layout.wrappingRow,

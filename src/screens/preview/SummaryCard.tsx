@@ -15,7 +15,7 @@ import { useTheme } from '@/ui/theme/ThemeProvider';
 import { formatDateAndTime } from '../archive/formatArchiveDate';
 import { ProtectedBadge } from '../archive/ProtectedBadge';
 
-export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact: boolean }) {
+export function SummaryCard({ archive }: { archive: Archive }) {
   const { colors } = useTheme();
   const savedBytes = Math.max(0, archive.originalBytes - archive.sizeBytes);
   // No archive is 100% smaller, however well it rounds.
@@ -32,7 +32,7 @@ export function SummaryCard({ archive, isIntact }: { archive: Archive; isIntact:
             {archive.name}
           </Text>
           <View style={[layout.wrappingRow, { rowGap: 4 }]}>
-            {isIntact && <Badge label="Checked" tone="success" icon={CheckIcon} />}
+            <Badge label="Checked" tone="success" icon={CheckIcon} />
             {archive.isEncrypted && <ProtectedBadge />}
             <Text variant="caption">
               {formatCount(archive.entryCount, 'file')} · {formatDateAndTime(archive.createdAtMs)}

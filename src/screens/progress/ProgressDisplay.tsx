@@ -61,7 +61,12 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
           </Text>
         </View>
       )}
-      <Text color="textSecondary" maxFontSizeMultiplier={1.1} isTabular>
+      <Text
+        variant={isShort ? 'caption' : 'body'}
+        color="textSecondary"
+        maxFontSizeMultiplier={1.1}
+        isTabular
+      >
         {formatByteProgress(progress.processedBytes, progress.totalBytes)}
       </Text>
     </View>

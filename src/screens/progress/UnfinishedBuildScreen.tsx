@@ -12,6 +12,7 @@ import { StateView, type MessageProps } from '@/ui/StateView';
 import { useAction } from '@/ui/useAction';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { addRemedy } from '../archive/addRemedy';
 import { describeOversizedFiles } from '../common/describeOversizedFiles';
 
 export function UnfinishedBuildScreen({ archive, job }: { archive: Archive; job: BuildJob }) {
@@ -63,7 +64,7 @@ function describeOutcome({
     icon: TriangleAlertIcon,
     tone: 'danger',
     title: 'Build failed',
-    message: errorMessage,
+    message: addRemedy(errorMessage),
     confirmLabel: 'Try again',
   };
 }

@@ -7,6 +7,7 @@ import type { EntitlementState } from '@/purchases/EntitlementService';
 import { AnimatedList } from '@/ui/AnimatedList';
 import { Button } from '@/ui/Button';
 import { CheckIcon, ShareIcon } from '@/ui/icons';
+import { useSizeClass } from '@/ui/layout';
 import { Screen } from '@/ui/screen/Screen';
 import { StackHeader } from '@/ui/screen/StackHeader';
 import { Message } from '@/ui/StateView';
@@ -27,8 +28,10 @@ export function ResultsScreen() {
   const archives = useArchives().filter((archive) => archive.jobId === jobId);
   const entitlement = useEntitlement();
   const actions = useArchiveActions();
+  const { isShort } = useSizeClass();
   if (archives.length === 0) return <ArchiveNotFoundScreen />;
 
+  const title = `${formatCount(archives.length, 'ZIP is', 'ZIPs are')} ready`;
   const lockedCount = archives.filter(({ unlockedBy }) => unlockedBy === 'none').length;
   const nextArchive = archives.find(({ exportedCount }) => exportedCount === 0);
   const fileCount = sumBy(archives, ({ entryCount }) => entryCount);
@@ -36,7 +39,7 @@ export function ResultsScreen() {
 
   return (
     <Screen
-      header={<StackHeader title="Your ZIPs" />}
+      header={<StackHeader title={isShort ? title : 'Your ZIPs'} />}
       footer={
         <>
           {nextArchive && (
@@ -49,7 +52,6 @@ export function ResultsScreen() {
           <Text variant="caption" align="center">
             {describePrice(lockedCount, entitlement)}
           </Text>
-          <StartNewZipButton />
         </>
       }
     >
@@ -57,16 +59,19 @@ export function ResultsScreen() {
         data={archives}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <View style={{ gap: 20, marginVertical: CARD_GAP }}>
-            <Message
-              icon={CheckIcon}
-              tone="success"
-              title={`${formatCount(archives.length, 'ZIP is', 'ZIPs are')} ready`}
-              message={`${formatCount(fileCount, 'file')} · ${formatBytes(totalBytes)}. Each ZIP opens on its own.`}
-            />
+          <View style={{ gap: 20, marginTop: isShort ? 0 : CARD_GAP, marginBottom: CARD_GAP }}>
+            {!isShort && (
+              <Message
+                icon={CheckIcon}
+                tone="success"
+                title={title}
+                message={`${formatCount(fileCount, 'file')} · ${formatBytes(totalBytes)}. Each ZIP opens on its own.`}
+              />
+            )}
             <WarningsBanner archiveId={jobId} scope="build" />
           </View>
         }
+        ListFooterComponent={<StartNewZipButton />}
         renderItem={({ item: archive }) => (
           <ArchiveCard
             archive={archive}

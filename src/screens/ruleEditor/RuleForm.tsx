@@ -73,7 +73,6 @@ export function RuleForm({ rule }: { rule: ZipRule | null }) {
 
   return (
     <Screen
-      isForm
       header={
         <StackHeader title={rule ? 'Edit rule' : 'New rule'} exitKind="close">
           {rule && <DeleteRuleButton rule={rule} onDeleted={leaveScreen} />}

@@ -5,14 +5,14 @@ import { useSnapshot } from 'valtio';
 import { useServices } from '@/services/ServicesContext';
 import { PremiumBadge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { RowGroup } from '@/ui/Card';
+import { Card, RowGroup } from '@/ui/Card';
 import { LockIcon, PlusIcon, SlidersHorizontalIcon, TagIcon } from '@/ui/icons';
 import { layout } from '@/ui/layout';
 import { NavigationRow } from '@/ui/rows/NavigationRow';
 import { Screen } from '@/ui/screen/Screen';
 import { ScrollContent } from '@/ui/screen/ScrollContent';
 import { TabHeader } from '@/ui/screen/TabHeader';
-import { StateView } from '@/ui/StateView';
+import { Message } from '@/ui/StateView';
 import { useAction } from '@/ui/useAction';
 
 import { useBuildPlan } from '../common/useBuildPlan';
@@ -29,52 +29,52 @@ export function RulesScreen() {
   });
 
   const hasRules = rules.length > 0;
-  const newRuleAction = {
-    label: 'New rule',
-    icon: isLocked ? LockIcon : PlusIcon,
-    onPress: () => openPremiumRoute('/rule/new'),
-  };
-  const presetsRow = (
-    <RowGroup>
-      <NavigationRow
-        icon={TagIcon}
-        label="Name presets"
-        isLocked={isLocked}
-        onPress={() => openPremiumRoute('/presets')}
-      />
-    </RowGroup>
-  );
-
   return (
     <Screen
       isTab
       header={<TabHeader title="Rules">{isLocked && <PremiumBadge />}</TabHeader>}
-      footer={hasRules ? !isLocked && <Button {...newRuleAction} /> : presetsRow}
+      footer={
+        !(hasRules && isLocked) && (
+          <Button
+            label="New rule"
+            icon={isLocked ? LockIcon : PlusIcon}
+            onPress={() => openPremiumRoute('/rule/new')}
+          />
+        )
+      }
     >
-      {hasRules ? (
-        <ScrollContent>
-          <View style={layout.stack}>
+      <ScrollContent>
+        <View style={layout.stack}>
+          {hasRules ? (
             <PlanLockCard tool="rules" />
-            {rules.map((rule) => (
-              <RuleCard
-                key={rule.id}
-                rule={rule}
-                unfilteredPlan={unfilteredPlan}
-                isLocked={isLocked}
-                onPress={() => openPremiumRoute(`/rule/${rule.id}`)}
+          ) : (
+            <Card style={{ paddingVertical: 32 }}>
+              <Message
+                icon={SlidersHorizontalIcon}
+                title="No rules yet"
+                message="A rule picks files by type and size, names the ZIP, and can make one ZIP for each folder."
               />
-            ))}
-            {presetsRow}
-          </View>
-        </ScrollContent>
-      ) : (
-        <StateView
-          icon={SlidersHorizontalIcon}
-          title="No rules yet"
-          message="A rule picks files by type and size, names the ZIP, and can make one ZIP for each folder."
-          action={newRuleAction}
-        />
-      )}
+            </Card>
+          )}
+          {rules.map((rule) => (
+            <RuleCard
+              key={rule.id}
+              rule={rule}
+              unfilteredPlan={unfilteredPlan}
+              isLocked={isLocked}
+              onPress={() => openPremiumRoute(`/rule/${rule.id}`)}
+            />
+          ))}
+          <RowGroup>
+            <NavigationRow
+              icon={TagIcon}
+              label="Name presets"
+              isLocked={isLocked}
+              onPress={() => openPremiumRoute('/presets')}
+            />
+          </RowGroup>
+        </View>
+      </ScrollContent>
     </Screen>
   );
 }

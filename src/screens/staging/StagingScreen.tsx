@@ -29,7 +29,7 @@ import { useAddSources, type AddSources } from './useAddSources';
 export function StagingScreen() {
   const { DropTarget } = useServices();
   const { items, isRestoring } = useStaging();
-  const { isTablet } = useSizeClass();
+  const { isWide } = useSizeClass();
   const addSources = useAddSources();
   const [isDragHovering, setIsDragHovering] = useState(false);
   const hasItems = items.length > 0;
@@ -51,8 +51,8 @@ export function StagingScreen() {
             <BalanceChip />
           </TabHeader>
         }
-        footer={hasItems && !isTablet && <NextStepButtons />}
-        sidePane={hasItems && isTablet && sidePane}
+        footer={hasItems && !isWide && <NextStepButtons />}
+        sidePane={hasItems && isWide && sidePane}
       >
         {isRestoring && <LoadingView label="Checking your files" />}
         {!isRestoring && !hasItems && (
@@ -69,7 +69,7 @@ export function StagingScreen() {
 }
 
 function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSources: AddSources }) {
-  const { isTablet } = useSizeClass();
+  const { isWide } = useSizeClass();
   const removeSources = useRemoveSources();
   const clearItems = () =>
     removeSources(items.map(getItemReference), formatCount(items.length, 'item'));
@@ -80,7 +80,7 @@ function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSour
       ListHeaderComponent={
         <>
           <View style={layout.stack}>
-            {!isTablet && <TotalCard items={items} />}
+            {!isWide && <TotalCard items={items} />}
             <AddButtons addSources={addSources} />
           </View>
           <SectionHeader title="Items">
@@ -88,7 +88,7 @@ function ItemList({ items, addSources }: { items: readonly StagedItem[]; addSour
           </SectionHeader>
         </>
       }
-      ListFooterComponent={isTablet ? <DropHint /> : undefined}
+      ListFooterComponent={isWide ? <DropHint /> : undefined}
       renderItem={({ item, index }) => (
         <CardSegment index={index} rowCount={items.length} inset={70}>
           <StagedItemRow item={item} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,8 +10,6 @@ import { ToastOutlet } from '../toast/ToastOutlet';
 import { FieldOffsetContext } from './ScrollContent';
 import { useKeyboardOffsets } from './useKeyboardOffsets';
 
-const MAX_FORM_HEIGHT = 800;
-
 interface ScreenProps {
   header: ReactNode;
   children: ReactNode;
@@ -21,28 +19,17 @@ interface ScreenProps {
   sidePane?: ReactNode;
   /** True for a tab, whose tab bar or sidebar already covers one safe-area edge. */
   isTab?: boolean;
-  /** True for short content, whose footer should not sit far below it on a tall tablet. */
-  isForm?: boolean;
 }
 
-export function Screen({
-  header,
-  children,
-  footer,
-  sidePane,
-  isTab = false,
-  isForm = false,
-}: ScreenProps) {
+export function Screen({ header, children, footer, sidePane, isTab = false }: ScreenProps) {
   const { colors } = useTheme();
   const { isWide } = useSizeClass();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const spareHeight = useWindowDimensions().height - insets.top - insets.bottom - MAX_FORM_HEIGHT;
-  const formMargin = isWide && isForm ? Math.max(0, spareHeight / 2) : 0;
   const padding = {
-    paddingTop: insets.top + formMargin,
+    paddingTop: insets.top,
     paddingRight: insets.right,
-    paddingBottom: isTab && !isWide ? 0 : insets.bottom + formMargin,
+    paddingBottom: isTab && !isWide ? 0 : insets.bottom,
     paddingLeft: isTab && isWide ? 0 : insets.left,
   };
   const { isFooterRaised, footerOffset, toastOffset, fieldOffset } = useKeyboardOffsets({
@@ -52,9 +39,9 @@ export function Screen({
   });
   return (
     <View testID="screen" style={[layout.fill, padding, { backgroundColor: colors.background }]}>
-      <View style={[layout.fill, !isTab && styles.column]}>
+      <View style={[layout.fill, !sidePane && styles.column]}>
         {header}
-        <View style={[styles.panes, !sidePane && styles.column]}>
+        <View style={styles.panes}>
           <View style={layout.fill}>
             <View style={layout.fill}>
               <FieldOffsetContext value={fieldOffset}>{children}</FieldOffsetContext>
