@@ -4,8 +4,7 @@ const USER_MESSAGES = {
   ARCHIVE_NOT_FOUND: 'This archive has been deleted.',
   ARCHIVE_NOT_READY: "This archive hasn't finished building.",
   ARCHIVE_BUSY: 'This archive is being edited or exported. Try again in a moment.',
-  ARCHIVE_FILE_MISSING:
-    "This archive's file is missing or damaged. Build it again.",
+  ARCHIVE_FILE_MISSING: "This archive's file is missing or damaged. Build it again.",
   ARCHIVE_FILE_NOT_DELETED:
     "The archive is deleted, but its storage couldn't be freed. That happens when you next open the app.",
   CREDIT_NOT_RESTORED:

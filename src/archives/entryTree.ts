@@ -1,5 +1,4 @@
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
-import { sortTimeSliced } from '@/common/timeSlicedLoops';
+import { forEachTimeSliced, sortTimeSliced } from '@/common/timeSlicedLoops';
 import { getNameKey } from '@/zip/manifest/entryNames';
 import { getNaturalSortKey } from '@/zip/sources/sortByName';
 
@@ -35,19 +34,17 @@ export async function createEntryTree(entries: readonly ArchiveEntry[]): Promise
 
   // Creating every directory before any file lists directories first.
   const sortedEntries = await sortTimeSliced(entries, ({ path }) => getNaturalSortKey(path));
-  for (const { path, isDirectory } of sortedEntries) {
-    if (isTimeSliceExpired()) await yieldToEventLoop();
-    getDirectory(isDirectory ? path : getParentPath(path));
-  }
-  for (const entry of sortedEntries) {
-    if (isTimeSliceExpired()) await yieldToEventLoop();
-    if (entry.isDirectory) continue;
+  await forEachTimeSliced(sortedEntries, ({ path, isDirectory }) =>
+    getDirectory(isDirectory ? path : getParentPath(path)),
+  );
+  await forEachTimeSliced(sortedEntries, (entry) => {
+    if (entry.isDirectory) return;
     const file = createNode(entry.path, getDirectory(getParentPath(entry.path)), false);
     for (let node: EntryNode | null = file; node; node = node.parent) {
       node.originalBytes += entry.originalBytes;
       node.compressedBytes += entry.compressedBytes;
     }
-  }
+  });
   return root;
 }
 

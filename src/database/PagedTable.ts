@@ -1,7 +1,7 @@
 import { Q, type Collection } from '@nozbe/watermelondb';
 import { chunk } from 'remeda';
 
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { forEachTimeSliced, mapTimeSliced } from '@/common/timeSlicedLoops';
 import type { Cryptography } from '@/platform/Cryptography';
 
 import { createDeleteChange, createInsertChange, type Change } from './Change';
@@ -23,22 +23,18 @@ export class PagedTable<Item> {
 
   async readItems(archiveId: string): Promise<Item[]> {
     const items: Item[] = [];
-    for (const page of await this.fetchPages([archiveId])) {
-      if (isTimeSliceExpired()) await yieldToEventLoop();
-      items.push(...(JSON.parse(page.itemsJson) as Item[]));
-    }
+    await forEachTimeSliced(await this.fetchPages([archiveId]), (page) =>
+      items.push(...(JSON.parse(page.itemsJson) as Item[])),
+    );
     return items;
   }
 
-  async prepareInsert(archiveId: string, items: readonly Item[]): Promise<Change[]> {
-    const changes: Change[] = [];
-    for (const [pageIndex, pageItems] of chunk(items, ITEMS_PER_PAGE).entries()) {
-      if (isTimeSliceExpired()) await yieldToEventLoop();
+  prepareInsert(archiveId: string, items: readonly Item[]): Promise<Change[]> {
+    return mapTimeSliced(chunk(items, ITEMS_PER_PAGE), (pageItems, pageIndex) => {
       const id = this.cryptography.createUuid();
       const itemsJson = JSON.stringify(pageItems);
-      changes.push(createInsertChange(this.collection, { id, archiveId, pageIndex, itemsJson }));
-    }
-    return changes;
+      return createInsertChange(this.collection, { id, archiveId, pageIndex, itemsJson });
+    });
   }
 
   async prepareDelete(archiveIds: string[]): Promise<Change[]> {

@@ -1,4 +1,5 @@
-// The shapes that are stored as JSON. Like the schema, they change only with a migration.
+// The shapes that are stored as JSON. Like the schema, they change only with a migration, so
+// they are declared apart from the engine's types that they match.
 
 export interface ArchiveEntry {
   /** The path inside the ZIP, without a trailing slash. */
