@@ -26,7 +26,7 @@ export function Input({ label, variant = 'row', style, ...inputProps }: InputPro
       autoCorrect={false}
       keyboardAppearance={scheme === 'light' ? 'light' : 'dark'}
       maxFontSizeMultiplier={typography.maxScale}
-      placeholderTextColor={colors.textSecondary}
+      placeholderTextColor={colors.placeholder}
       cursorColor={colors.accent}
       {...inputProps}
       style={[

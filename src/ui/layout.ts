@@ -29,7 +29,7 @@ export function useSizeClass() {
   return {
     /** Tabs become a sidebar, and sheets become dialogs. */
     isWide: width >= 768,
-    /** Lists get a second pane. A phone in landscape is wide, but too short for one. */
+    /** A phone in landscape is wide too, but has no height for a preview beside Recents. */
     isTablet: width >= 768 && height >= 500,
     /** The sidebar has room for labels beside its icons. */
     isExtraWide: width >= 1000,

@@ -10,6 +10,7 @@ const COLOR_PAIRS = [
   ]),
   ...Object.values(TONE_COLORS).map(({ foreground, background }) => [foreground, background]),
   ...['accent', 'danger', 'success', 'text'].map((name) => ['onAccent', name]),
+  ['placeholder', 'surface'],
   ['text', 'surfaceMuted'],
   ['text', 'surfaceRaised'],
   ['text', 'accentBackground'],

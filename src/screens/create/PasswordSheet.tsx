@@ -4,7 +4,7 @@ import { Platform, View, type TextInput, type TextInputProps } from 'react-nativ
 import { validatePassword } from '@/archives/build/validatePassword';
 import { IconButton } from '@/ui/IconButton';
 import { EyeIcon, EyeOffIcon, InfoIcon, KeyRoundIcon } from '@/ui/icons';
-import { layout } from '@/ui/layout';
+import { layout, useSizeClass } from '@/ui/layout';
 import { useSheetDiscardGuard } from '@/ui/sheet/GuardedSheet';
 import { SheetActions, SheetTitle } from '@/ui/sheet/sheetContent';
 import { Text } from '@/ui/Text';
@@ -24,6 +24,8 @@ interface PasswordSheetProps {
 
 export function PasswordSheet({ currentPassword, onSubmit }: PasswordSheetProps) {
   const { colors } = useTheme();
+  const { isWide, isTablet } = useSizeClass();
+  const isSideBySide = isWide && !isTablet;
   const confirmationRef = useRef<TextInput>(null);
   const [password, setPassword] = useState(currentPassword ?? '');
   const [confirmation, setConfirmation] = useState(currentPassword ?? '');
@@ -59,33 +61,39 @@ export function PasswordSheet({ currentPassword, onSubmit }: PasswordSheetProps)
           </View>
         ))}
       </View>
-      <TextField
-        {...secretProps}
-        label="Password"
-        value={password}
-        onChangeText={setPassword}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => confirmationRef.current?.focus()}
-        errorMessage={wasSubmitted || password !== '' ? passwordError : null}
-        accessory={
-          <IconButton
-            icon={isVisible ? EyeOffIcon : EyeIcon}
-            label={isVisible ? 'Hide password' : 'Show password'}
-            onPress={() => setIsVisible(!isVisible)}
+      <View style={{ flexDirection: isSideBySide ? 'row' : 'column', gap: 16 }}>
+        <View style={isSideBySide && layout.fill}>
+          <TextField
+            {...secretProps}
+            label="Password"
+            value={password}
+            onChangeText={setPassword}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => confirmationRef.current?.focus()}
+            errorMessage={wasSubmitted || password !== '' ? passwordError : null}
+            accessory={
+              <IconButton
+                icon={isVisible ? EyeOffIcon : EyeIcon}
+                label={isVisible ? 'Hide password' : 'Show password'}
+                onPress={() => setIsVisible(!isVisible)}
+              />
+            }
           />
-        }
-      />
-      <TextField
-        {...secretProps}
-        ref={confirmationRef}
-        label="Confirm password"
-        value={confirmation}
-        onChangeText={setConfirmation}
-        returnKeyType="done"
-        onSubmitEditing={submitPassword}
-        errorMessage={wasSubmitted ? confirmationError : null}
-      />
+        </View>
+        <View style={isSideBySide && layout.fill}>
+          <TextField
+            {...secretProps}
+            ref={confirmationRef}
+            label="Confirm password"
+            value={confirmation}
+            onChangeText={setConfirmation}
+            returnKeyType="done"
+            onSubmitEditing={submitPassword}
+            errorMessage={wasSubmitted ? confirmationError : null}
+          />
+        </View>
+      </View>
       <SheetActions
         primary={{ label: 'Set password', onPress: submitPassword }}
         secondary={

@@ -124,7 +124,7 @@ function describePhase({ phase, remainingMs }: JobProgress): string {
     case 'queued':
       return 'Waiting for another build to finish';
     case 'waiting':
-      return "Waiting for another build's large file";
+      return 'Waiting to compress';
     case 'preparing':
       return 'Preparing';
     case 'verifying':
