@@ -3,5 +3,5 @@ const deviceConfig = require('../device/app.config');
 module.exports = {
   ...deviceConfig,
   platforms: ['web'],
-  web: { output: 'single', favicon: '../../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../../assets/favicon.png') },
 };
