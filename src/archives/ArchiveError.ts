@@ -1,6 +1,6 @@
 import { AppError } from '@/common/AppError';
 
-const USER_MESSAGES = {
+export const ARCHIVE_ERROR_MESSAGES = {
   ARCHIVE_NOT_FOUND: 'This archive has been deleted.',
   ARCHIVE_NOT_READY: "This archive hasn't finished building.",
   ARCHIVE_BUSY: 'This archive is being edited or exported. Try again in a moment.',
@@ -15,8 +15,8 @@ const USER_MESSAGES = {
   NOTHING_TO_BUILD: 'No readable files',
 };
 
-export class ArchiveError extends AppError<keyof typeof USER_MESSAGES> {
-  constructor(code: keyof typeof USER_MESSAGES, message: string, cause?: unknown) {
-    super({ code, message, userMessage: USER_MESSAGES[code], cause });
+export class ArchiveError extends AppError<keyof typeof ARCHIVE_ERROR_MESSAGES> {
+  constructor(code: keyof typeof ARCHIVE_ERROR_MESSAGES, message: string, cause?: unknown) {
+    super({ code, message, userMessage: ARCHIVE_ERROR_MESSAGES[code], cause });
   }
 }

@@ -2,6 +2,7 @@ import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { joinUri } from '@/common/uri';
 import type { Cryptography } from '@/platform/Cryptography';
 import type { FileSystem } from '@/platform/FileSystem';
+import { encodeUtf8 } from '@/zip/format/utf8';
 import { sanitizeEntryName } from '@/zip/manifest/entryNames';
 
 import type { Archive } from './Archive';
@@ -67,7 +68,7 @@ export function getArchiveFileName(archiveName: string): string {
   const head = characters.slice(0, characters.length / 2);
   const tail = characters.slice(head.length);
   let fileName = archiveName;
-  while (new TextEncoder().encode(fileName.normalize('NFD')).length > MAX_FILE_NAME_BYTES) {
+  while (encodeUtf8(fileName.normalize('NFD')).length > MAX_FILE_NAME_BYTES) {
     if (head.length >= tail.length) head.pop();
     else tail.shift();
     fileName = `${head.join('')}…${tail.join('')}`;

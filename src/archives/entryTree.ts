@@ -1,3 +1,4 @@
+import { getEntryName, getParentPath } from '@/common/entryPath';
 import { forEachTimeSliced, sortTimeSliced } from '@/common/timeSlicedLoops';
 import { getNameKey } from '@/zip/manifest/entryNames';
 import { getNaturalSortKey } from '@/zip/sources/sortByName';
@@ -65,13 +66,8 @@ export function findNode(root: EntryNode, path: string): EntryNode | undefined {
   return node;
 }
 
-/** Returns "" for a path at the top level. */
-export function getParentPath(path: string): string {
-  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
-}
-
 function createNode(path: string, parent: EntryNode | null, isDirectory: boolean): EntryNode {
-  const name = path.slice(path.lastIndexOf('/') + 1);
+  const name = getEntryName(path);
   const node: EntryNode = {
     path,
     name,

@@ -3,7 +3,7 @@ import { once } from 'remeda';
 import { proxy, ref } from 'valtio/vanilla';
 
 import { ignoreFailure } from '@/common/ignoreFailure';
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import type { SavedStagedItem } from '@/database/jsonFormats';
 import type { AppDatabase } from '@/database/openDatabase';
 import type { Cryptography } from '@/platform/Cryptography';
@@ -78,12 +78,11 @@ export class StagingService {
   async addFiles(files: PickedFile[], sourceType: 'file' | 'photo' | 'drop'): Promise<number> {
     const items: StagedItem[] = [];
     const copies: { pickedUri: string; item: StagedItem }[] = [];
-    for (const file of files) {
-      if (isTimeSliceExpired()) await yieldToEventLoop();
+    await forEachTimeSliced(files, (file) => {
       const item = this.itemLoader.createFileItem(file, sourceType);
       items.push(item);
       if (file.isAppCopy) copies.push({ pickedUri: file.uri, item });
-    }
+    });
 
     const releaseCopies = this.copyStore.retainCopies(items);
     try {

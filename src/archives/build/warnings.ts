@@ -1,10 +1,10 @@
+import { getParentPath } from '@/common/entryPath';
 import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
 import { forEachTimeSliced, mapTimeSliced } from '@/common/timeSlicedLoops';
 import type { FileSystem } from '@/platform/FileSystem';
 import type { BuildWarning, WarningReason } from '@/zip/manifest/BuildManifest';
 import type { BuildOutput, BuiltArchive } from '@/zip/ZipEngine';
 
-import { getParentPath } from '../entryTree';
 import type { ArchiveGroup } from './createBuildPlan';
 
 export interface ArchiveWithWarnings extends BuiltArchive {

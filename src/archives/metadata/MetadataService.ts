@@ -1,7 +1,6 @@
 import { assertValidInput } from '@/common/assertValidInput';
 import { ignoreFailure } from '@/common/ignoreFailure';
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
-import { mapTimeSliced } from '@/common/timeSlicedLoops';
+import { forEachTimeSliced, mapTimeSliced } from '@/common/timeSlicedLoops';
 import type { AppDatabase } from '@/database/openDatabase';
 import type { AppLifecycle } from '@/platform/AppLifecycle';
 import type { FileSystem } from '@/platform/FileSystem';
@@ -95,19 +94,17 @@ export class MetadataService {
 /** Validates `renames`, and returns each entry under its new path, keyed by its old one. */
 async function renameEntries(entries: ArchiveEntry[], renames: Renames) {
   const root = await createEntryTree(entries);
-  for (const [path, newName] of renames) {
-    if (isTimeSliceExpired()) await yieldToEventLoop();
+  await forEachTimeSliced(renames, ([path, newName]) => {
     const node = findNode(root, path);
     const userMessage = node
       ? validateRename(node, newName, renames)
       : `${path} isn't in this ZIP.`;
     assertValidInput(`rename of ${path}`, userMessage);
-  }
+  });
   const entriesByOldPath = new Map<string, ArchiveEntry>();
-  for (const entry of entries) {
-    if (isTimeSliceExpired()) await yieldToEventLoop();
+  await forEachTimeSliced(entries, (entry) => {
     entriesByOldPath.set(entry.path, { ...entry, path: applyRenames(entry.path, renames) });
-  }
+  });
   return entriesByOldPath;
 }
 

@@ -1,3 +1,4 @@
+import { getEntryName, getParentPath } from '@/common/entryPath';
 import { getNameKey, sanitizeEntryName } from '@/zip/manifest/entryNames';
 
 import type { EntryNode } from '../entryTree';
@@ -29,8 +30,8 @@ export function validateRename(node: EntryNode, newName: string, renames: Rename
 
 /** Applies the renames of `path` and of each directory above it. */
 export function applyRenames(path: string, renames: Renames): string {
-  const separatorIndex = path.lastIndexOf('/');
-  const name = renames.get(path) ?? path.slice(separatorIndex + 1);
-  if (separatorIndex === -1) return name;
-  return `${applyRenames(path.slice(0, separatorIndex), renames)}/${name}`;
+  const parentPath = getParentPath(path);
+  const name = renames.get(path) ?? getEntryName(path);
+  if (parentPath === '') return name;
+  return `${applyRenames(parentPath, renames)}/${name}`;
 }

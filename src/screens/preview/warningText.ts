@@ -1,4 +1,5 @@
 import type { ArchiveWarning } from '@/archives/Archive';
+import { getEntryName } from '@/common/entryPath';
 import { formatCount } from '@/common/format';
 import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 
@@ -49,7 +50,7 @@ export function describeWarning({ path, reason, renamedPath }: ArchiveWarning) {
   const name = directoryNames.pop() ?? path;
   const details = [
     directoryNames.length > 0 && `In ${directoryNames.join(' › ')}`,
-    renamedPath !== null && `Saved as ${renamedPath.slice(renamedPath.lastIndexOf('/') + 1)}`,
+    renamedPath !== null && `Saved as ${getEntryName(renamedPath)}`,
   ].filter(Boolean);
   return { name, description: details.join(' · ') || WARNING_TEXT[reason].cause };
 }

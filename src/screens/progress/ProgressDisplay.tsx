@@ -3,6 +3,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSnapshot } from 'valtio';
 
 import { getProgressFraction, type JobProgress } from '@/archives/build/BuildJob';
+import { getEntryName } from '@/common/entryPath';
 import { getFileCategory } from '@/common/fileCategory';
 import { formatByteProgress, formatCount, formatInteger } from '@/common/format';
 import { Card } from '@/ui/Card';
@@ -104,7 +105,7 @@ export function ProgressDisplay({ archiveName, liveProgress, isComplete }: Progr
 }
 
 function CurrentFileCard({ currentPath, processedFileCount, fileCount }: JobProgress) {
-  const fileName = currentPath?.split('/').at(-1);
+  const fileName = currentPath === null ? null : getEntryName(currentPath);
   const fileNumber = Math.min(processedFileCount + 1, fileCount);
   return (
     <Card style={[layout.row, styles.fileCard]}>

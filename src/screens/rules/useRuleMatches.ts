@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import type { BuildPlan } from '@/archives/build/createBuildPlan';
 import { throwIfCancelled } from '@/common/cancellation';
 import { formatCount, formatInteger } from '@/common/format';
-import { isTimeSliceExpired, yieldToEventLoop } from '@/common/timeSlice';
+import { forEachTimeSliced } from '@/common/timeSlicedLoops';
 import { matchesRule, type RuleFilter } from '@/rules/ZipRule';
 import { useAsyncValue } from '@/ui/useAsyncValue';
 
@@ -28,13 +28,15 @@ export function useRuleMatches(rule: RuleFilter, unfilteredPlan: BuildPlan | und
 async function countMatches(rule: RuleFilter, plan: BuildPlan, signal: AbortSignal) {
   let fileCount = 0;
   let sizeBytes = 0;
-  for (const { source } of plan.groups.flatMap(({ manifest }) => manifest.files)) {
-    if (isTimeSliceExpired()) await yieldToEventLoop();
-    throwIfCancelled(signal);
-    if (!matchesRule(rule, source)) continue;
-    fileCount += 1;
-    sizeBytes += source.sizeBytes;
-  }
+  await forEachTimeSliced(
+    plan.groups.flatMap(({ manifest }) => manifest.files),
+    ({ source }) => {
+      throwIfCancelled(signal);
+      if (!matchesRule(rule, source)) return;
+      fileCount += 1;
+      sizeBytes += source.sizeBytes;
+    },
+  );
   const summary =
     plan.fileCount === 0
       ? 'No files are staged yet'
